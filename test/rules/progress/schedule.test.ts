@@ -1,0 +1,79 @@
+import fc from "fast-check";
+
+import { countDue, dueOverWeek, longestOverdue, nextDueTime } from "@/utils/due";
+import { DAY_MS, MINUTE_MS } from "@/utils/localDate";
+import { firstSchedule, nextSchedule, type Rating } from "@/utils/schedule";
+import { travelTo } from "@/test/support/timeZone";
+
+const now = Date.parse("2027-03-10T09:00:00Z");
+const rated = (...ratings: Rating[]) =>
+  ratings.reduce((word, rating) => nextSchedule(word, rating, now), firstSchedule(now));
+const waitAfter = (...ratings: Rating[]) => Date.parse(rated(...ratings).dueAt) - now;
+const dueIn = (wait: number) => ({ dueAt: new Date(now + wait).toISOString() });
+
+describe("the scheduler", () => {
+  test("a new word is due at once", () => {
+    expect(rated()).toEqual({ intervalDays: 0, ease: 2.3, dueAt: "2027-03-10T09:00:00.000Z", reps: 0 });
+  });
+
+  test("Again brings a word back in ten minutes and lowers its ease", () => {
+    expect(rated("comfortable", "again")).toMatchObject({ intervalDays: 0, ease: 2.2, reps: 2 });
+    expect(waitAfter("comfortable", "again")).toBe(10 * MINUTE_MS);
+  });
+
+  test("Familiar waits a day, then 1.2 days with the fraction kept", () => {
+    expect(waitAfter("familiar")).toBe(DAY_MS);
+    expect(waitAfter("familiar", "familiar")).toBe(1.2 * DAY_MS);
+    expect(rated("familiar").ease).toBe(2.3);
+  });
+
+  test("Comfortable waits three days, then multiplies by the ease from before the rating", () => {
+    expect(rated("comfortable")).toMatchObject({ intervalDays: 3, ease: 2.4 });
+    expect(rated("comfortable", "comfortable")).toMatchObject({ intervalDays: 3 * 2.4, ease: 2.5 });
+  });
+
+  test("ease stays within 1.3 and 3.0, and the date valid, through any 1,000 ratings", () => {
+    const rating = fc.constantFrom<Rating>("again", "familiar", "comfortable");
+    // Ratings come in runs, since a fair mix would never reach the longest interval.
+    const ratings = fc
+      .array(fc.tuple(rating, fc.integer({ min: 1, max: 40 })), { minLength: 1000, maxLength: 1000 })
+      .map((runs) => runs.flatMap(([one, times]) => Array<Rating>(times).fill(one)).slice(0, 1000));
+    fc.assert(
+      fc.property(ratings, (all) => {
+        let word = firstSchedule(now);
+        const faults = all.filter((one) => {
+          const ratedAt = Date.parse(word.dueAt);
+          word = nextSchedule(word, one, ratedAt);
+          const wait = Date.parse(word.dueAt) - ratedAt;
+          return !(word.ease >= 1.3 && word.ease <= 3 && wait >= 10 * MINUTE_MS && wait <= 36_500 * DAY_MS);
+        });
+        expect(faults).toEqual([]);
+        expect(word.reps).toBe(1000);
+      }),
+      { seed: 5, numRuns: 50, examples: [[Array<Rating>(1000).fill("comfortable")]] },
+    );
+  });
+});
+
+describe("due words", () => {
+  const words = [dueIn(1), dueIn(0), dueIn(-DAY_MS), dueIn(DAY_MS), dueIn(-1)];
+
+  test("a word is due from the very millisecond of its time", () => {
+    expect(countDue(words, now)).toBe(3);
+    expect(nextDueTime(words, now)).toBe(now + 1);
+    expect(nextDueTime(words, now + DAY_MS)).toBeUndefined();
+  });
+
+  test("the longest overdue comes first", () => {
+    expect(longestOverdue(words, now)).toBe(words[2]);
+    expect(longestOverdue(words, now - 2 * DAY_MS)).toBeUndefined();
+  });
+
+  test("the week ahead goes by local days, with overdue words under today", () => {
+    travelTo("Asia/Tokyo");
+    const hours = [-100, 5.9, 6, 30, 149, 150].map((hour) => dueIn(hour * 60 * MINUTE_MS));
+    const week = dueOverWeek(hours, now);
+    expect(week.map(({ count }) => count)).toEqual([2, 1, 1, 0, 0, 0, 1]);
+    expect([week[0].date, week[6].date]).toEqual(["2027-03-10", "2027-03-16"]);
+  });
+});
