@@ -1,0 +1,69 @@
+import { createSelector, createSlice, type PayloadAction } from "@reduxjs/toolkit";
+
+import { MAX_SAVED_WORDS } from "@/constants/limits";
+import { ratingUndone, wordRated } from "@/store/reviewEvents";
+import { newRowId, plainRows, toInstant } from "@/store/rows";
+import type { SavedWord } from "@/types/learner";
+import type { AyahPlace, WordPlace } from "@/types/quran";
+import { sameAyah, toAyahIndex } from "@/utils/quran/places";
+import { firstSchedule } from "@/utils/schedule";
+
+const isAt = (word: SavedWord, place: WordPlace) =>
+  sameAyah(word, place) && word.wordIndex === place.wordIndex;
+
+const withWord = (words: SavedWord[], added: SavedWord) =>
+  words.length >= MAX_SAVED_WORDS || words.some((word) => isAt(word, added)) ? words : [...words, added];
+
+const replacing = (words: SavedWord[], changed: SavedWord) =>
+  words.map((word) => (word.id === changed.id ? changed : word));
+
+export const savedWordsSlice = createSlice({
+  name: "savedWords",
+  initialState: [] as SavedWord[],
+  reducers: {
+    wordSaved: {
+      prepare: ({ surah, ayah, wordIndex }: WordPlace, wordText: string, now: number) => ({
+        payload: {
+          id: newRowId(),
+          surah,
+          ayah,
+          wordIndex,
+          wordText,
+          createdAt: toInstant(now),
+          ...firstSchedule(now),
+        },
+      }),
+      reducer: (words, { payload }: PayloadAction<SavedWord>) => withWord(plainRows(words), payload),
+    },
+    wordRemoved: (words, { payload }: PayloadAction<WordPlace>) =>
+      plainRows(words).filter((word) => !isAt(word, payload)),
+    wordPutBack: (words, { payload }: PayloadAction<SavedWord>) => withWord(plainRows(words), payload),
+  },
+  extraReducers: (builder) =>
+    builder
+      .addCase(wordRated, (words, { payload }) => replacing(plainRows(words), payload.after))
+      .addCase(ratingUndone, (words, { payload }) => replacing(plainRows(words), payload.before)),
+  selectors: {
+    selectSavedWords: (words) => words,
+    selectSavedWordAt: (words, place: WordPlace) => words.find((word) => isAt(word, place)),
+    selectSavedWordsFull: (words) => words.length >= MAX_SAVED_WORDS,
+  },
+});
+
+export const { wordSaved, wordRemoved, wordPutBack } = savedWordsSlice.actions;
+export const { selectSavedWords, selectSavedWordAt, selectSavedWordsFull } = savedWordsSlice.selectors;
+
+const NO_INDEXES: readonly number[] = [];
+
+const selectIndexesByAyah = createSelector([selectSavedWords], (words) => {
+  const byAyah = new Map<number, readonly number[]>();
+  for (const word of words) {
+    const ayahIndex = toAyahIndex(word);
+    byAyah.set(ayahIndex, [...(byAyah.get(ayahIndex) ?? []), word.wordIndex]);
+  }
+  return byAyah;
+});
+
+/** The saved words of one ayah. With `shallowEqual`, saving a word elsewhere redraws nothing. */
+export const selectSavedIndexes = (state: { savedWords: SavedWord[] }, place: AyahPlace) =>
+  selectIndexesByAyah(state).get(toAyahIndex(place)) ?? NO_INDEXES;
