@@ -1,0 +1,31 @@
+import { StyleSheet, Text, type TextProps } from "react-native";
+
+import type { Tone } from "@/constants/colors";
+import { typeScale } from "@/constants/type";
+import { usePalette } from "@/hooks/usePalette";
+
+interface Props extends TextProps {
+  kind?: keyof typeof typeScale;
+  tone?: Tone;
+  centered?: boolean;
+  /** Digits of equal width, for a figure that changes in place. */
+  tabular?: boolean;
+}
+
+/** Latin text in one of the app's type styles. */
+export function Copy({ kind = "body", tone = "text", centered, tabular, style, ...text }: Props) {
+  const color = usePalette()[tone];
+  return (
+    <Text
+      maxFontSizeMultiplier={2}
+      {...text}
+      style={[styles[kind], centered && styles.centered, tabular && styles.tabular, { color }, style]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  ...typeScale,
+  centered: { textAlign: "center" },
+  tabular: { fontVariant: ["tabular-nums"] },
+});

@@ -1,0 +1,75 @@
+import { use, useEffect, useId } from "react";
+import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { GUTTER, radius, space } from "@/constants/layout";
+import { ShownToastContext, ToastControlsContext } from "@/contexts/ToastProvider";
+import { usePalette } from "@/hooks/usePalette";
+
+import { Copy } from "./Copy";
+import { Tappable } from "./Tappable";
+
+/** Clears the tab bar, a pinned button and the player bar. */
+const LIFT = 96;
+
+/** Draws the toast. A sheet or dialog covers the app's host, so each has its own, and the newest draws. */
+export function ToastHost() {
+  const id = useId();
+  const { claim, hide } = use(ToastControlsContext);
+  const shown = use(ShownToastContext);
+  const message = shown.host === id ? shown.message : undefined;
+  const backgroundColor = usePalette().ink;
+  const bottom = useSafeAreaInsets().bottom + LIFT;
+
+  useEffect(() => claim(id), [claim, id]);
+  useEffect(() => {
+    if (message) AccessibilityInfo.announceForAccessibility(message.text);
+  }, [message]);
+
+  if (!message) return null;
+  const { text, action } = message;
+  return (
+    <View style={[styles.place, { bottom }]}>
+      <View style={[styles.toast, !action && styles.untouchable, { backgroundColor }]}>
+        <Copy role="alert" kind="tag" tone="onInk" style={styles.text}>
+          {text}
+        </Copy>
+        {action && (
+          <Tappable
+            onPress={() => {
+              hide();
+              action.onPress();
+            }}
+            style={styles.action}
+          >
+            <Copy kind="label" tone="onInk" style={styles.actionLabel}>
+              {action.label}
+            </Copy>
+          </Tappable>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  place: {
+    position: "absolute",
+    left: GUTTER,
+    right: GUTTER,
+    alignItems: "center",
+    pointerEvents: "box-none",
+  },
+  toast: {
+    maxWidth: "100%",
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.lg,
+    paddingHorizontal: space.lg,
+    borderRadius: radius.control,
+  },
+  untouchable: { pointerEvents: "none" },
+  text: { flexShrink: 1, paddingVertical: space.lg },
+  action: { justifyContent: "center", alignItems: "center" },
+  actionLabel: { textDecorationLine: "underline" },
+});

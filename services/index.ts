@@ -1,0 +1,16 @@
+import { systemClock } from "./clock";
+import { deviceLanguage } from "./locale";
+import { createQuranText } from "./quranText";
+import { createReminders } from "./reminders";
+
+/** The real services. An entry may replace any of them before it launches the app. */
+export function createServices() {
+  return {
+    clock: systemClock,
+    locale: deviceLanguage(),
+    quranText: createQuranText(),
+    reminders: createReminders(),
+  };
+}
+
+export type AppServices = ReturnType<typeof createServices>;

@@ -1,0 +1,17 @@
+import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
+
+import { watchReturning } from "./appPresence";
+
+let locksTaken = 0;
+
+/** Keeps the screen on until the returned function is called. The system may refuse, and drops it in the background. */
+export function holdWakeLock() {
+  const tag = `mahir-${++locksTaken}`;
+  const take = () => activateKeepAwakeAsync(tag).catch(() => {});
+  let taking = take();
+  const stopWatching = watchReturning(() => (taking = take()));
+  return () => {
+    stopWatching();
+    taking.then(() => deactivateKeepAwake(tag)).catch(() => {});
+  };
+}
