@@ -1,0 +1,5 @@
+import { DeadEnd } from "@/components/DeadEnd";
+
+export default function UnknownLink() {
+  return <DeadEnd />;
+}

@@ -1,0 +1,4 @@
+import { launch } from "@/launch";
+import { createServices } from "@/services";
+
+launch(createServices());

@@ -1,0 +1,19 @@
+import "@expo/metro-runtime";
+
+import { registerRootComponent } from "expo";
+import { ExpoRoot } from "expo-router";
+import { preventAutoHideAsync } from "expo-splash-screen";
+
+import { ServicesContext } from "@/contexts/ServicesContext";
+import type { AppServices } from "@/services";
+
+const routes = require.context("./app");
+
+export function launch(services: AppServices) {
+  void preventAutoHideAsync();
+  registerRootComponent(() => (
+    <ServicesContext value={services}>
+      <ExpoRoot context={routes} />
+    </ServicesContext>
+  ));
+}
