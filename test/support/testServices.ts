@@ -1,0 +1,16 @@
+import { systemClock } from "@/services/clock";
+import { createQuranText } from "@/services/quranText";
+import { createReminderStandIn } from "@/test/standIns/reminders";
+
+const quranText = createQuranText();
+
+/** A fresh install's services, with a stand-in for every device. */
+export function createTestServices(replaced = {}) {
+  return {
+    clock: systemClock,
+    locale: "en",
+    quranText,
+    reminders: createReminderStandIn(),
+    ...replaced,
+  };
+}
