@@ -1,4 +1,5 @@
 import { MAX_BOOKMARKS, MAX_SAVED_WORDS } from "@/constants/limits";
+import { MAX_READING_WEEKS } from "@/constants/routine";
 import { audioCacheSlice } from "@/store/audioCache";
 import { ayahsReadSlice } from "@/store/ayahsRead";
 import { bookmarksSlice } from "@/store/bookmarks";
@@ -6,7 +7,9 @@ import { khatamsSlice } from "@/store/khatams";
 import { lastBackupSlice } from "@/store/lastBackup";
 import { positionKey, positionsSlice } from "@/store/positions";
 import { preferencesSlice } from "@/store/preferences";
+import { readingWeeksSlice } from "@/store/readingWeeks";
 import { reviewEventsSlice } from "@/store/reviewEvents";
+import { routineSlice } from "@/store/routine";
 import { savedWordsSlice } from "@/store/savedWords";
 import { sessionsSlice, tallySession } from "@/store/sessions";
 import { listOfRows, pagedRows, singleRow } from "@/store/tableRules";
@@ -22,8 +25,10 @@ import {
   sessionSchema,
 } from "@/types/learner";
 import { preferencesSchema } from "@/types/preferences";
+import { readingWeekSchema, routineSchema } from "@/types/routine";
 import { isAyahPlace, toAyahIndex } from "@/utils/quran/places";
 import { isWordPlace, toWordOffset } from "@/utils/quran/words";
+import { isRoutineInQuran } from "@/utils/routine/passages";
 
 /** Every table. An entry here puts it in the store, storage, backups, snapshots and Reset. */
 export const tables = {
@@ -56,6 +61,13 @@ export const tables = {
     schema: () => positionSchema,
     keyOf: positionKey,
     isInQuran: isWordPlace,
+  }),
+  routine: singleRow({ slice: routineSlice, schema: () => routineSchema, isInQuran: isRoutineInQuran }),
+  readingWeeks: listOfRows({
+    slice: readingWeeksSlice,
+    schema: () => readingWeekSchema,
+    keyOf: (row) => row.monday,
+    limit: MAX_READING_WEEKS,
   }),
   audioCache: listOfRows({
     slice: audioCacheSlice,

@@ -1,0 +1,48 @@
+import type { AyahPlace, AyahSpan } from "@/types/quran";
+import type { Routine } from "@/types/routine";
+import {
+  formatNamedPlace,
+  fromAyahIndex,
+  isAyahPlace,
+  nextAyah,
+  previousAyah,
+  sameAyah,
+  toAyahIndex,
+} from "@/utils/quran/places";
+import { fromWordOffset, isWordPlace, toWordOffset, WORD_COUNT, wordCountIn } from "@/utils/quran/words";
+
+export const ayahOf = ({ surah, ayah }: AyahPlace): AyahPlace => ({ surah, ayah });
+
+/** After the Quran's last ayah comes its first. */
+export const ayahAfter = (place: AyahPlace): AyahPlace => nextAyah(place) ?? fromAyahIndex(0);
+
+/** Whole ayahs from `first`, across surahs, as near to that many words as can be. At least one ayah. */
+export function passageNear(first: AyahPlace, words: number): AyahSpan {
+  const lastWord = toWordOffset({ ...first, wordIndex: 0 }) + Math.max(1, Math.round(words)) - 1;
+  const longer = { first, last: ayahOf(fromWordOffset(Math.min(lastWord, WORD_COUNT - 1))) };
+  const beforeLast = previousAyah(longer.last);
+  if (!beforeLast || sameAyah(first, longer.last)) return longer;
+  const shorter = { first, last: beforeLast };
+  return words - wordCountIn(shorter) < wordCountIn(longer) - words ? shorter : longer;
+}
+
+export const spanHolds = ({ first, last }: AyahSpan, place: AyahPlace) =>
+  toAyahIndex(first) <= toAyahIndex(place) && toAyahIndex(place) <= toAyahIndex(last);
+
+/** "Al-Baqarah 2:1–20", or both names where the passage crosses surahs. */
+export function namePassage({ first, last }: AyahSpan): string {
+  if (sameAyah(first, last)) return formatNamedPlace(first);
+  return first.surah === last.surah && first.ayah < last.ayah
+    ? `${formatNamedPlace(first)}–${last.ayah}`
+    : `${formatNamedPlace(first)} – ${formatNamedPlace(last)}`;
+}
+
+/** Whether every place in a stored routine exists, and its practice resumes inside its passage. */
+export function isRoutineInQuran({ nextPlace, rereadPlace, practice }: Routine): boolean {
+  if (!isAyahPlace(nextPlace) || (rereadPlace && !isAyahPlace(rereadPlace))) return false;
+  if (!practice) return true;
+  const { passage, place } = practice;
+  return (
+    isAyahPlace(passage.first) && isAyahPlace(passage.last) && isWordPlace(place) && spanHolds(passage, place)
+  );
+}
