@@ -2,7 +2,7 @@ const esmPackages = [
   "(jest-)?react-native.*",
   "@react-native(-community)?",
   "expo.*",
-  "@expo",
+  "@expo.*",
   "standard-navigation",
   "@gorhom",
   "@shopify/flash-list",

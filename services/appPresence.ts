@@ -14,3 +14,5 @@ export function watchReturning(onReturn: () => void) {
   const change = AppState.addEventListener("change", (state) => state === "active" && onReturn());
   return () => change.remove();
 }
+
+export const isAway = () => AppState.currentState === "background" || AppState.currentState === "inactive";
