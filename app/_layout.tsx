@@ -6,6 +6,7 @@ import { Provider } from "react-redux";
 import { KeyboardTracking } from "@/components/Keyboard";
 import { ToastHost } from "@/components/ToastHost";
 import { AppearanceProvider } from "@/contexts/AppearanceProvider";
+import { RecitationProvider } from "@/contexts/RecitationProvider";
 import { useServices } from "@/contexts/ServicesContext";
 import { ToastProvider } from "@/contexts/ToastProvider";
 import { useFontsSettled } from "@/hooks/useFontsSettled";
@@ -20,10 +21,10 @@ function Screens() {
     void quranText.load();
   }, [quranText]);
   return (
-    <>
+    <RecitationProvider>
       <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor } }} />
       <ToastHost />
-    </>
+    </RecitationProvider>
   );
 }
 

@@ -1,3 +1,5 @@
+import { createAudioDevices } from "./audio/devices";
+import { hostedRecitationSource } from "./audio/recitationSource";
 import { systemClock } from "./clock";
 import { deviceLanguage } from "./locale";
 import { createQuranText } from "./quranText";
@@ -6,6 +8,8 @@ import { createReminders } from "./reminders";
 /** The real services. An entry may replace any of them before it launches the app. */
 export function createServices() {
   return {
+    audio: createAudioDevices(),
+    recitationSource: hostedRecitationSource,
     clock: systemClock,
     locale: deviceLanguage(),
     quranText: createQuranText(),

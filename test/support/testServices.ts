@@ -1,5 +1,7 @@
 import { systemClock } from "@/services/clock";
 import { createQuranText } from "@/services/quranText";
+import { createMemoryAudioDevices } from "@/test/standIns/audioDevices";
+import { createStandInRecitationSource } from "@/test/standIns/recitationSource";
 import { createReminderStandIn } from "@/test/standIns/reminders";
 
 const quranText = createQuranText();
@@ -7,6 +9,8 @@ const quranText = createQuranText();
 /** A fresh install's services, with a stand-in for every device. */
 export function createTestServices(replaced = {}) {
   return {
+    audio: createMemoryAudioDevices(),
+    recitationSource: createStandInRecitationSource(),
     clock: systemClock,
     locale: "en",
     quranText,
