@@ -45,6 +45,8 @@ export interface SessionResult {
   recorded: boolean;
   /** The source ran out. */
   finished: boolean;
+  /** How much of the planned session was done, from 0 to 1. */
+  share: number;
   /** The word to resume at. The source's last word once it is finished. */
   place: WordPlace;
   /** Which of the source's words were shown. */

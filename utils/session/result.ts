@@ -3,7 +3,7 @@ import type { SessionPlan, SessionResult } from "@/types/practice";
 import { MINUTE_MS } from "@/utils/localDate";
 import { toAyahIndex } from "@/utils/quran/places";
 
-import { elapsedMs, type Run } from "./run";
+import { elapsedMs, shareDone, type Run } from "./run";
 import { sourceRef } from "./sourceText";
 import { trackOf } from "./track";
 
@@ -17,6 +17,7 @@ export function resultOf(run: Run, plan: SessionPlan, startAt: string, now: numb
     startAt,
     recorded: elapsed >= SHORTEST_SESSION_MS,
     finished: run.ending === "source",
+    share: run.ending === "source" ? 1 : shareDone(run, now),
     // When time ends, the last word has had its whole turn.
     place: run.ending === "time" ? run.track.at(run.index + 1) : run.place,
     shown: tally.shown,

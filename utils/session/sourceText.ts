@@ -1,3 +1,4 @@
+import { COMMON_WORD_SETS } from "@/constants/wordSets";
 import type { PracticeSource } from "@/types/practice";
 import type { AyahPlace, AyahSpan } from "@/types/quran";
 import { isJuzNumber } from "@/utils/quran/juz";
@@ -5,8 +6,6 @@ import { ayahCountIn, formatPlace, isAyahPlace } from "@/utils/quran/places";
 import { isSurahNumber } from "@/utils/quran/surahs";
 
 // A source as links and stored rows write it: "surah:2", "passage:2:1-2:20", "common:300".
-
-export const COMMON_SET_SIZES = [100, 300, 1000];
 
 export type LinkProblem =
   | { cause: "noSuchSurah"; surah: number }
@@ -72,7 +71,9 @@ export function parseSource(text: string): PracticeSource | LinkProblem {
     case "warmup:#:#-#:#":
       return overSpan("warmup");
     case "common:#":
-      return COMMON_SET_SIZES.includes(number) ? { type: "common", size: number } : { cause: "unreadable" };
+      return COMMON_WORD_SETS.some(({ size }) => size === number)
+        ? { type: "common", size: number }
+        : { cause: "unreadable" };
     case "saved":
       return { type: "saved" };
     default:

@@ -1,11 +1,10 @@
+import { WARM_UP_SIZE } from "@/constants/wordSets";
 import type { WordSetSource } from "@/types/practice";
 import type { AyahSpan, QuranText, WordPlace } from "@/types/quran";
 import { ayahsIn } from "@/utils/quran/places";
 import { atTashkeel } from "@/utils/quran/tashkeel";
 
 import { formsIn, formsOfQuran, type WordForm } from "./wordForms";
-
-export const WARM_UP_SIZE = 20;
 
 const commonestWords = (text: QuranText, size: number): WordPlace[] =>
   [...formsOfQuran(text).values()]

@@ -1,0 +1,68 @@
+import { StyleSheet, View } from "react-native";
+
+import { Copy } from "@/components/Copy";
+import { PickList } from "@/components/PickList";
+import { LoneWord } from "@/components/quran/LoneWord";
+import { GUTTER, radius, space } from "@/constants/layout";
+import { lensStrings } from "@/constants/strings/lens";
+import { useQuranText } from "@/hooks/quran/useQuranText";
+import { useFormat } from "@/hooks/useFormat";
+import { usePalette } from "@/hooks/usePalette";
+import { useStrings } from "@/hooks/useStrings";
+import type { WordPlace } from "@/types/quran";
+import { formatNamedPlace } from "@/utils/quran/places";
+import { formatWordPlace } from "@/utils/quran/words";
+import { occurrencesOf } from "@/utils/session/wordForms";
+
+const NEIGHBOURS = 2;
+
+function Occurrence({ place }: { place: WordPlace }) {
+  const { words } = useQuranText().ayah(place);
+  const lit = { backgroundColor: usePalette().lit, borderRadius: radius.small };
+  const first = Math.max(0, place.wordIndex - NEIGHBOURS);
+  return (
+    <View style={styles.occurrence}>
+      <Copy kind="tag" tone="second">
+        {formatNamedPlace(place)}
+      </Copy>
+      <View style={styles.words}>
+        {words.slice(first, place.wordIndex + NEIGHBOURS + 1).map((word, index) => (
+          <View key={index} style={first + index === place.wordIndex && lit}>
+            <LoneWord word={word} size={20} />
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+/** Every place of a word, each among its neighbours. */
+export function Occurrences({ place, onPick }: { place: WordPlace; onPick: (place: WordPlace) => void }) {
+  const t = useStrings(lensStrings);
+  const format = useFormat();
+  const places = occurrencesOf(useQuranText(), place);
+  return (
+    <>
+      <View style={styles.heading}>
+        <Copy kind="label" role="heading" aria-level={2}>
+          {t.occurs(format.number(places.length))}
+        </Copy>
+        <Copy kind="detail" tone="quiet">
+          {t.sameForm}
+        </Copy>
+      </View>
+      <PickList
+        items={places}
+        keyOf={formatWordPlace}
+        renderRow={(item) => <Occurrence place={item} />}
+        onPick={onPick}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingHorizontal: GUTTER, paddingVertical: space.sm },
+  occurrence: { flex: 1 },
+  words: { flexDirection: "row-reverse", flexWrap: "wrap" },
+});

@@ -1,0 +1,48 @@
+import { Button } from "@/components/Button";
+import { MAX_SAVED_WORDS } from "@/constants/limits";
+import { lensStrings } from "@/constants/strings/lens";
+import { useServices } from "@/contexts/ServicesContext";
+import { useTextLoad } from "@/hooks/quran/useQuranText";
+import { useFormat } from "@/hooks/useFormat";
+import { useAppDispatch, useAppSelector } from "@/hooks/useStore";
+import { useStrings } from "@/hooks/useStrings";
+import { useToast } from "@/hooks/useToast";
+import { haptics } from "@/services/haptics";
+import {
+  selectSavedWordAt,
+  selectSavedWordsFull,
+  wordPutBack,
+  wordRemoved,
+  wordSaved,
+} from "@/store/savedWords";
+import type { SavedWord } from "@/types/learner";
+import type { WordPlace } from "@/types/quran";
+
+export function SaveToggle({ place }: { place: WordPlace }) {
+  const t = useStrings(lensStrings);
+  const format = useFormat();
+  const toast = useToast();
+  const { clock } = useServices();
+  const { text } = useTextLoad();
+  const dispatch = useAppDispatch();
+  const saved = useAppSelector((state) => selectSavedWordAt(state, place));
+  const isFull = useAppSelector(selectSavedWordsFull);
+
+  function save(wordText: string) {
+    if (isFull) return toast.show(t.full(format.number(MAX_SAVED_WORDS)));
+    toast.hide();
+    haptics.confirm();
+    dispatch(wordSaved(place, wordText, clock.now()));
+  }
+
+  function unsave(word: SavedWord) {
+    dispatch(wordRemoved(word));
+    toast.showUndo(t.removed, () => dispatch(wordPutBack(word)));
+  }
+
+  return saved ? (
+    <Button kind="sand" icon="check" label={t.unsave} onPress={() => unsave(saved)} />
+  ) : (
+    <Button icon="star" label={t.save} disabled={!text} onPress={() => text && save(text.word(place))} />
+  );
+}

@@ -1,0 +1,71 @@
+import { StyleSheet, View } from "react-native";
+
+import { Segments } from "@/components/Choices";
+import { Copy } from "@/components/Copy";
+import { LoneWord } from "@/components/quran/LoneWord";
+import { TextGate } from "@/components/quran/TextGate";
+import { SliderField } from "@/components/SliderField";
+import { space } from "@/constants/layout";
+import { MINUTES_RANGE, PACE_RANGE } from "@/constants/limits";
+import { sessionStrings } from "@/constants/strings/session";
+import { useQuranText } from "@/hooks/quran/useQuranText";
+import { useStrings } from "@/hooks/useStrings";
+import type { TashkeelLevel, WordPlace } from "@/types/quran";
+import { TASHKEEL_LEVELS } from "@/utils/quran/tashkeel";
+
+interface Props<Value> {
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+export function PaceField(props: Props<number>) {
+  const t = useStrings(sessionStrings);
+  return <SliderField label={t.pace} valueText={t.wpm(props.value)} {...PACE_RANGE} {...props} />;
+}
+
+export function DurationField(props: Props<number>) {
+  const t = useStrings(sessionStrings);
+  return <SliderField label={t.duration} valueText={t.minutes(props.value)} {...MINUTES_RANGE} {...props} />;
+}
+
+/** "Ar-Rahman", which everyone knows and which looks different at each level. */
+const PREVIEW_WORD: WordPlace = { surah: 1, ayah: 1, wordIndex: 2 };
+
+function PreviewWord({ level }: { level: TashkeelLevel }) {
+  return (
+    <LoneWord word={useQuranText().word(PREVIEW_WORD)} level={level} size={30} testID="tashkeel-preview" />
+  );
+}
+
+export function TashkeelField({ value, onChange }: Props<TashkeelLevel>) {
+  const t = useStrings(sessionStrings);
+  const options = TASHKEEL_LEVELS.map((level) => ({
+    value: level,
+    label: String(level),
+    spokenLabel: t.level(level, t.levels[level].name),
+  }));
+  return (
+    <View style={styles.field}>
+      <Copy kind="label">{t.tashkeel}</Copy>
+      <Segments label={t.tashkeel} options={options} value={value} onChange={onChange} />
+      <View style={styles.preview}>
+        <View style={styles.wording}>
+          <Copy kind="tag">{t.levels[value].name}</Copy>
+          <Copy kind="detail" tone="quiet">
+            {t.levels[value].detail}
+          </Copy>
+        </View>
+        <TextGate>
+          <PreviewWord level={value} />
+        </TextGate>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: space.sm },
+  // The word's box has room for marks that this word lacks.
+  preview: { flexDirection: "row", alignItems: "center", marginTop: -space.sm, marginBottom: -space.md },
+  wording: { flex: 1 },
+});

@@ -1,0 +1,55 @@
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Field } from "@/components/Field";
+import { Guidance } from "@/components/Guidance";
+import { PickList, PickWording } from "@/components/PickList";
+import { SurahName } from "@/components/quran/SurahName";
+import { Sheet } from "@/components/Sheet";
+import { GUTTER, space } from "@/constants/layout";
+import { setupStrings } from "@/constants/strings/setup";
+import { useStrings } from "@/hooks/useStrings";
+import { matchSurahs } from "@/utils/search/places";
+
+/** A sheet of the surahs, to search and pick from. Picking also closes it. */
+export function SurahPicker({ onPick, onClose }: { onPick: (surah: number) => void; onClose: () => void }) {
+  const t = useStrings(setupStrings);
+  const [typed, setTyped] = useState("");
+  const surahs = matchSurahs(typed);
+
+  function pick({ number }: { number: number }) {
+    onPick(number);
+    onClose();
+  }
+
+  return (
+    <Sheet title={t.chooseSurah} onClose={onClose} scroll={false}>
+      <View style={styles.search}>
+        <Field
+          icon="search"
+          label={t.findSurah}
+          placeholder={t.findSurah}
+          value={typed}
+          onChangeText={setTyped}
+          onSubmitEditing={() => typed.trim() && surahs.length > 0 && pick(surahs[0])}
+          autoCorrect={false}
+          autoCapitalize="none"
+          enterKeyHint="go"
+        />
+      </View>
+      <PickList
+        items={surahs}
+        keyOf={({ number }) => String(number)}
+        onPick={pick}
+        empty={<Guidance icon="search" title={t.noSurah} detail={t.noSurahDetail} />}
+        renderRow={({ number, nameTranslit, ayahCount }) => (
+          <PickWording title={`${number}. ${nameTranslit}`} detail={t.ayahs(ayahCount)}>
+            <SurahName surah={number} />
+          </PickWording>
+        )}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ search: { paddingHorizontal: GUTTER, paddingBottom: space.md } });

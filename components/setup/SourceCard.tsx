@@ -1,0 +1,64 @@
+import { StyleSheet, View } from "react-native";
+
+import { Copy } from "@/components/Copy";
+import { SurahName } from "@/components/quran/SurahName";
+import { Surface } from "@/components/Surface";
+import { space } from "@/constants/layout";
+import { setupStrings } from "@/constants/strings/setup";
+import { useSourceName } from "@/hooks/session/useSourceName";
+import { useFormat } from "@/hooks/useFormat";
+import { useAppSelector, usePreference } from "@/hooks/useStore";
+import { useStrings } from "@/hooks/useStrings";
+import { selectSavedWords } from "@/store/savedWords";
+import { formatPlace } from "@/utils/quran/places";
+import type { SourceChoice } from "@/utils/session/link";
+import { outlookOf } from "@/utils/session/outlook";
+import { turnMs } from "@/utils/session/pace";
+import { isTextSource } from "@/utils/session/sources";
+
+/** The chosen source, with how many words it has and how long they take. */
+export function SourceCard({
+  choice: { source, from },
+  resumes,
+}: {
+  choice: SourceChoice;
+  resumes: boolean;
+}) {
+  const t = useStrings(setupStrings);
+  const format = useFormat();
+  const nameOf = useSourceName();
+  const [wpm] = usePreference("defaultWpm");
+  const [minutes] = usePreference("defaultDurationMin");
+  const saved = useAppSelector(selectSavedWords).length;
+
+  const outlook = isTextSource(source) ? outlookOf(source, from, wpm, minutes) : undefined;
+  const words = outlook?.words ?? (source.type === "common" ? source.size : saved);
+  const opening = resumes ? t.continueFrom : t.startsAt;
+
+  return (
+    <Surface kind="hero" testID="source" style={styles.card}>
+      <Copy kind="eyebrow">{outlook ? opening(formatPlace(outlook.span.first)) : t.pickers.wordSet}</Copy>
+      <View style={styles.names}>
+        <Copy kind="headline" role="heading" aria-level={2} style={styles.name}>
+          {nameOf(source)}
+        </Copy>
+        {source.type === "surah" && <SurahName surah={source.surah} />}
+      </View>
+      <Copy kind="detail">{t.size(words, format.number(words), format.duration(words * turnMs(wpm)))}</Copy>
+      {/* Always a line, so that the sliders below do not move under the finger. */}
+      <Copy kind="detail">
+        {outlook && !outlook.endsEarly
+          ? t.reach(minutes, formatPlace(outlook.span.last))
+          : outlook
+            ? t.fits(minutes)
+            : t.shuffled}
+      </Copy>
+    </Surface>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 2 },
+  names: { minHeight: 56, flexDirection: "row", alignItems: "center", gap: space.sm },
+  name: { flex: 1 },
+});

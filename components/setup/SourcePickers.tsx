@@ -1,0 +1,97 @@
+import { Guidance } from "@/components/Guidance";
+import { PickList, PickWording } from "@/components/PickList";
+import { LinkRow, RowGroup } from "@/components/Rows";
+import { SurahPicker } from "@/components/session/SurahPicker";
+import { Sheet } from "@/components/Sheet";
+import { sessionStrings } from "@/constants/strings/session";
+import { setupStrings } from "@/constants/strings/setup";
+import { COMMON_WORD_SETS } from "@/constants/wordSets";
+import { useSourceName } from "@/hooks/session/useSourceName";
+import { useFormat } from "@/hooks/useFormat";
+import { useAppSelector } from "@/hooks/useStore";
+import { useStrings } from "@/hooks/useStrings";
+import { selectBookmarks } from "@/store/bookmarks";
+import { selectSavedWords } from "@/store/savedWords";
+import type { PracticeSource } from "@/types/practice";
+import { JUZ_NUMBERS, juzSpan } from "@/utils/quran/juz";
+import { formatNamedPlace } from "@/utils/quran/places";
+
+interface Props {
+  onPick: (source: PracticeSource) => void;
+  onClose: () => void;
+}
+
+function SurahSources({ onPick, onClose }: Props) {
+  return <SurahPicker onPick={(surah) => onPick({ type: "surah", surah })} onClose={onClose} />;
+}
+
+function JuzSources({ onPick, onClose }: Props) {
+  const t = useStrings(setupStrings);
+  const nameOf = useSourceName();
+  return (
+    <Sheet title={t.chooseJuz} onClose={onClose} scroll={false}>
+      <PickList
+        items={JUZ_NUMBERS}
+        keyOf={String}
+        onPick={(juz) => onPick({ type: "juz", juz })}
+        renderRow={(juz) => (
+          <PickWording title={nameOf({ type: "juz", juz })} detail={formatNamedPlace(juzSpan(juz).first)} />
+        )}
+      />
+    </Sheet>
+  );
+}
+
+function BookmarkSources({ onPick, onClose }: Props) {
+  const t = useStrings(setupStrings);
+  const newestFirst = [...useAppSelector(selectBookmarks)].reverse();
+  return (
+    <Sheet title={t.chooseBookmark} onClose={onClose} scroll={newestFirst.length === 0}>
+      {newestFirst.length === 0 ? (
+        <Guidance icon="bookmark" title={t.noBookmarks} detail={t.noBookmarksDetail} />
+      ) : (
+        <PickList
+          items={newestFirst}
+          keyOf={({ id }) => id}
+          onPick={({ surah, ayah }) => onPick({ type: "bookmark", place: { surah, ayah } })}
+          renderRow={(bookmark) => <PickWording title={formatNamedPlace(bookmark)} detail={bookmark.note} />}
+        />
+      )}
+    </Sheet>
+  );
+}
+
+function WordSetSources({ onPick, onClose }: Props) {
+  const t = useStrings(setupStrings);
+  const { howToSave } = useStrings(sessionStrings);
+  const format = useFormat();
+  const nameOf = useSourceName();
+  const saved = useAppSelector(selectSavedWords).length;
+  return (
+    <Sheet title={t.chooseWordSet} onClose={onClose}>
+      <RowGroup>
+        <LinkRow
+          label={nameOf({ type: "saved" })}
+          detail={saved > 0 ? t.savedCount(saved, format.number(saved)) : howToSave}
+          disabled={saved === 0}
+          onPress={() => onPick({ type: "saved" })}
+        />
+        {COMMON_WORD_SETS.map(({ size, percentOfText }) => (
+          <LinkRow
+            key={size}
+            label={nameOf({ type: "common", size })}
+            detail={t.shareOfText(format.percent(percentOfText))}
+            onPress={() => onPick({ type: "common", size })}
+          />
+        ))}
+      </RowGroup>
+    </Sheet>
+  );
+}
+
+export const SOURCE_PICKERS = {
+  surah: SurahSources,
+  juz: JuzSources,
+  bookmark: BookmarkSources,
+  wordSet: WordSetSources,
+};

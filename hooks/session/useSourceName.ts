@@ -1,0 +1,33 @@
+import { sessionStrings } from "@/constants/strings/session";
+import { useFormat } from "@/hooks/useFormat";
+import { useStrings } from "@/hooks/useStrings";
+import type { PracticeSource } from "@/types/practice";
+import type { AyahSpan } from "@/types/quran";
+import { formatNamedPlace, formatPlace, sameAyah } from "@/utils/quran/places";
+import { surahAt } from "@/utils/quran/surahs";
+
+const spanName = ({ first, last }: AyahSpan) =>
+  formatNamedPlace(first) + (sameAyah(first, last) ? "" : `–${formatPlace(last)}`);
+
+export function useSourceName() {
+  const t = useStrings(sessionStrings);
+  const format = useFormat();
+  return (source: PracticeSource): string => {
+    switch (source.type) {
+      case "surah":
+        return surahAt(source.surah).nameTranslit;
+      case "juz":
+        return t.juz(source.juz);
+      case "bookmark":
+        return formatNamedPlace(source.place);
+      case "passage":
+        return spanName(source.span);
+      case "saved":
+        return t.savedSet;
+      case "common":
+        return t.commonSet(format.number(source.size));
+      case "warmup":
+        return t.warmUpOf(spanName(source.span));
+    }
+  };
+}
