@@ -25,6 +25,8 @@ export function ArabicLine({ size, tone = "text", style, ...text }: ArabicLinePr
   );
 }
 
-export const { arabicFace } = StyleSheet.create({
-  arabicFace: { fontFamily: fonts.arabic, writingDirection: "rtl", includeFontPadding: false },
+const styles = StyleSheet.create({
+  face: { fontFamily: fonts.arabic, writingDirection: "rtl", includeFontPadding: false },
 });
+
+export const arabicFace = styles.face;

@@ -1,0 +1,12 @@
+import { quranStrings } from "@/constants/strings/quran";
+import { useLanguage } from "@/hooks/useLanguage";
+import { useStrings } from "@/hooks/useStrings";
+import { surahAt } from "@/utils/quran/surahs";
+
+/** "The Cow · 286 ayahs" */
+export function useSurahSummary(surah: number) {
+  const t = useStrings(quranStrings);
+  const language = useLanguage();
+  const { meaning, ayahCount } = surahAt(surah);
+  return `${meaning[language]} · ${t.ayahs(ayahCount)}`;
+}

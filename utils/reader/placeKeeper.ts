@@ -1,0 +1,114 @@
+import { firstWholeAyah, isOnScreen, showsEnd, SLACK, topAyah, type Viewport } from "./viewport";
+
+/** A jump is over once the list has lain still for this long. */
+const SETTLE_MS = 200;
+const GLIDE_MS = 600;
+const END_DWELL_MS = 3000;
+
+interface ReadingSurface {
+  /** Undefined while the list is not laid out. */
+  view(): Viewport | undefined;
+  scrollTo(offset: number, animated: boolean): void;
+  keepPlace(ayah: number): void;
+  markRead(first: number, last: number): void;
+  /** Runs `then` after a delay, unless the returned function is called first. */
+  after(ms: number, then: () => void): () => void;
+}
+
+/**
+ * Tells the learner's own scrolling, which marks ayahs read, from a jump, which does not.
+ *
+ * A virtualised list only guesses the height of rows it has not drawn, so the ayah jumped to moves as they are
+ * measured. A jump therefore holds its ayah at the top until the list is still or the learner takes over.
+ */
+export function createPlaceKeeper(surface: ReadingSurface, openedAt: number) {
+  /** The top ayah; or the one jumped to, which near a surah's end cannot reach the top. */
+  let place = openedAt;
+  let top = openedAt;
+  let motion: "held" | "gliding" | "free" = "held";
+  let isWatched = false;
+  let cancelMotion: (() => void) | undefined;
+  let cancelDwell: (() => void) | undefined;
+
+  function watchEnd() {
+    const view = surface.view();
+    if (isWatched && view && showsEnd(view)) {
+      cancelDwell ??= surface.after(END_DWELL_MS, markEnd);
+    } else {
+      cancelDwell?.();
+      cancelDwell = undefined;
+    }
+  }
+
+  function markEnd() {
+    const view = surface.view();
+    if (view) surface.markRead(Math.min(place, firstWholeAyah(view)), view.ayahCount);
+  }
+
+  function release() {
+    if (motion === "free") return;
+    const view = surface.view();
+    cancelMotion?.();
+    motion = "free";
+    top = view ? topAyah(view) : place;
+  }
+
+  function hold() {
+    const view = surface.view();
+    cancelMotion?.();
+    motion = "held";
+    if (!view) return;
+    const { y } = view.rowOf(place);
+    if (Math.abs(y - view.offset) >= SLACK) surface.scrollTo(y, false);
+    cancelMotion = surface.after(SETTLE_MS, release);
+  }
+
+  function moveTo(ayah: number) {
+    place = ayah;
+    surface.keepPlace(ayah);
+  }
+
+  function readOn() {
+    const view = surface.view();
+    const reached = view && isWatched ? topAyah(view) : top;
+    if (reached === top) return;
+    if (reached > top) surface.markRead(top, reached - 1);
+    top = reached;
+    moveTo(reached);
+  }
+
+  return {
+    /** The learner has begun to scroll. */
+    release,
+    /** The rows are about to change their heights. */
+    hold,
+    laidOut() {
+      if (motion === "held") hold();
+      watchEnd();
+    },
+    scrolled() {
+      if (motion === "held") hold();
+      if (motion === "free") readOn();
+      watchEnd();
+    },
+    /** Whether the Reader is in front of the learner. */
+    setWatched(watched: boolean) {
+      isWatched = watched;
+      watchEnd();
+    },
+    jumpTo(ayah: number) {
+      moveTo(ayah);
+      hold();
+    },
+    /** Goes along with a recitation, unless the learner has scrolled away from it. */
+    follow(ayah: number) {
+      const view = surface.view();
+      if (!view || !isOnScreen(view, Math.max(1, ayah - 1))) return;
+      moveTo(ayah);
+      cancelMotion?.();
+      motion = "gliding";
+      surface.scrollTo(view.rowOf(ayah).y, true);
+      cancelMotion = surface.after(GLIDE_MS, hold);
+    },
+  };
+}
