@@ -1,17 +1,22 @@
 import { Stack } from "expo-router";
 import { hide } from "expo-splash-screen";
-import { useEffect, useState } from "react";
-import { Provider } from "react-redux";
+import { useEffect } from "react";
 
+import { CrashScreen } from "@/components/data/CrashScreen";
+import { StorageGate } from "@/components/data/StorageGate";
 import { KeyboardTracking } from "@/components/Keyboard";
 import { ToastHost } from "@/components/ToastHost";
 import { AppearanceProvider } from "@/contexts/AppearanceProvider";
+import { LearnerDataProvider } from "@/contexts/LearnerDataProvider";
 import { RecitationProvider } from "@/contexts/RecitationProvider";
 import { useServices } from "@/contexts/ServicesContext";
 import { ToastProvider } from "@/contexts/ToastProvider";
 import { useFontsSettled } from "@/hooks/useFontsSettled";
 import { usePalette } from "@/hooks/usePalette";
-import { createAppStore } from "@/store";
+
+// A screen that throws is replaced in place, with the navigator alive. The second boundary is for this layout.
+export const unstable_settings = { screenErrorBoundary: CrashScreen };
+export const ErrorBoundary = CrashScreen;
 
 function Screens() {
   const backgroundColor = usePalette().page;
@@ -29,16 +34,20 @@ function Screens() {
 }
 
 export default function AppRoot() {
-  const { locale } = useServices();
-  const [store] = useState(() => createAppStore(locale));
   const hasFonts = useFontsSettled();
   return (
-    <Provider store={store}>
+    <LearnerDataProvider>
       <AppearanceProvider>
         <ToastProvider>
-          <KeyboardTracking>{hasFonts && <Screens />}</KeyboardTracking>
+          <KeyboardTracking>
+            {hasFonts && (
+              <StorageGate>
+                <Screens />
+              </StorageGate>
+            )}
+          </KeyboardTracking>
         </ToastProvider>
       </AppearanceProvider>
-    </Provider>
+    </LearnerDataProvider>
   );
 }

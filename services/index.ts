@@ -4,6 +4,7 @@ import { systemClock } from "./clock";
 import { deviceLanguage } from "./locale";
 import { createQuranText } from "./quranText";
 import { createReminders } from "./reminders";
+import { createStorageDevices } from "./storage";
 
 /** The real services. An entry may replace any of them before it launches the app. */
 export function createServices() {
@@ -14,6 +15,7 @@ export function createServices() {
     locale: deviceLanguage(),
     quranText: createQuranText(),
     reminders: createReminders(),
+    storage: createStorageDevices(),
   };
 }
 

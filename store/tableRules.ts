@@ -26,11 +26,16 @@ interface PagedRules<Row> extends CommonRules<PagedTable<Row>, Row> {
 }
 
 /** A table of one row, which is its state. */
-export const singleRow = <Row>(rules: CommonRules<Row, Row>) => ({ kind: "single" as const, ...rules });
+export const singleRow = <Row>(rules: CommonRules<Row, Row>) => ({
+  kind: "single" as const,
+  keyOf: () => "only",
+  ...rules,
+});
 
 export const listOfRows = <Row>(rules: ListRules<Row>) => ({ kind: "list" as const, ...rules });
 
 export const pagedRows = <Row extends { id: string; localDate: string }>(rules: PagedRules<Row>) => ({
   kind: "paged" as const,
+  keyOf: (row: Row) => row.id,
   ...rules,
 });

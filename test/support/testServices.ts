@@ -3,6 +3,7 @@ import { createQuranText } from "@/services/quranText";
 import { createMemoryAudioDevices } from "@/test/standIns/audioDevices";
 import { createStandInRecitationSource } from "@/test/standIns/recitationSource";
 import { createReminderStandIn } from "@/test/standIns/reminders";
+import { createStandInStorage } from "@/test/standIns/storage";
 
 const quranText = createQuranText();
 
@@ -15,6 +16,7 @@ export function createTestServices(replaced = {}) {
     locale: "en",
     quranText,
     reminders: createReminderStandIn(),
+    storage: createStandInStorage(),
     ...replaced,
   };
 }

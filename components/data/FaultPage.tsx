@@ -1,0 +1,20 @@
+import { hide } from "expo-splash-screen";
+import { type ComponentProps, useEffect } from "react";
+
+import { Guidance } from "@/components/Guidance";
+import { Paper } from "@/components/Paper";
+import { ScrollColumn } from "@/components/ScrollColumn";
+
+/** A whole screen that needs no navigator. It may be the first that is drawn, so it lifts the splash. */
+export function FaultPage(guidance: ComponentProps<typeof Guidance>) {
+  useEffect(() => {
+    hide();
+  }, []);
+  return (
+    <Paper>
+      <ScrollColumn>
+        <Guidance {...guidance} />
+      </ScrollColumn>
+    </Paper>
+  );
+}

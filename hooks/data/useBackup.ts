@@ -1,0 +1,62 @@
+import { useRef, useState } from "react";
+
+import { useLearnerData } from "@/contexts/LearnerDataProvider";
+import { useServices } from "@/contexts/ServicesContext";
+import { backupSaved } from "@/store/lastBackup";
+import { type Backup, encodeBackup, readBackup, type Refusal } from "@/store/persistence/backupFile";
+import { toLocalDate } from "@/utils/localDate";
+
+export type BackupTask = "save" | "read" | "restore" | "switch" | "delete";
+
+/** Where the learner stands in saving or restoring. */
+export type BackupStep =
+  | { at: "rest" }
+  | { at: "working" | "failed"; task: BackupTask }
+  | { at: "done"; task: Exclude<BackupTask, "read"> }
+  | { at: "refused"; refusal: Refusal }
+  | { at: "confirmRestore"; backup: Backup }
+  | { at: "confirmSwitch" | "confirmDelete" };
+
+export function useBackup() {
+  const data = useLearnerData();
+  const { storage, clock } = useServices();
+  const [step, setStep] = useState<BackupStep>({ at: "rest" });
+  // A double tap lands before the next render, and a second restore would overwrite the kept data.
+  const isWorking = useRef(false);
+
+  async function run(task: BackupTask, work: () => Promise<BackupStep>) {
+    if (isWorking.current) return;
+    isWorking.current = true;
+    setStep({ at: "working", task });
+    setStep(await work().catch((): BackupStep => ({ at: "failed", task })));
+    isWorking.current = false;
+  }
+
+  const runToEnd = (task: Exclude<BackupTask, "read">, work: () => Promise<void>) =>
+    run(task, () => work().then(() => ({ at: "done", task })));
+
+  async function handOverBackup() {
+    const now = clock.now();
+    const text = encodeBackup(await data.readAll(), now);
+    await storage.backupFiles.handOver(`mahir-backup-${toLocalDate(now)}.json`, text);
+    data.store.dispatch(backupSaved(now));
+  }
+
+  async function readChosenFile(): Promise<BackupStep> {
+    const file = await storage.backupFiles.choose();
+    if (!file) return { at: "rest" };
+    const read = await readBackup(file);
+    return "cause" in read ? { at: "refused", refusal: read } : { at: "confirmRestore", backup: read };
+  }
+
+  return {
+    step,
+    ask: (at: "confirmSwitch" | "confirmDelete") => setStep({ at }),
+    cancel: () => setStep({ at: "rest" }),
+    save: () => runToEnd("save", handOverBackup),
+    chooseFile: () => run("read", readChosenFile),
+    restore: ({ tables }: Backup) => runToEnd("restore", () => data.restore(tables)),
+    switchToKept: () => runToEnd("switch", data.switchToKept),
+    deleteKept: () => runToEnd("delete", data.deleteKept),
+  };
+}

@@ -1,0 +1,31 @@
+import * as z from "zod/mini";
+
+import type { TableName } from "@/store/tables";
+import { sealedSchema, storedTableSchema } from "@/types/stored";
+import { FORMAT_VERSION, migrateRows } from "./migrations";
+import { parseJson, salvageFields, salvageObjects } from "./salvage";
+import { StorageFault } from "./status";
+import { checkRow, rulesOf, type TableContent, uniqueRows } from "./tableRows";
+
+export const encodeTable = ({ rows, sealed }: TableContent) =>
+  JSON.stringify({ version: FORMAT_VERSION, rows, sealed });
+
+/** Read from the text, which may be cut off or laid out as only a later build knows. */
+const versionIn = (text: string) => Number(/^\{"version":(\d+)[,}]/.exec(text)?.[1] ?? FORMAT_VERSION);
+
+/** Gives every row that is sound, and whether anything was not. */
+export function decodeTable(table: TableName, text: string): TableContent & { damaged: boolean } {
+  const stored = z.safeParse(storedTableSchema, parseJson(text)).data;
+  const version = stored?.version ?? versionIn(text);
+  if (version > FORMAT_VERSION) throw new StorageFault("newer");
+
+  const candidates = migrateRows(table, stored?.rows ?? salvageObjects(text), version);
+  const rows = candidates.map((row) => checkRow(table, row)).filter((row) => row !== undefined);
+  const damaged = !stored || rows.length < candidates.length;
+  if (rulesOf(table).kind === "single" && rows.length === 0 && candidates.length > 0) {
+    rows.push(salvageFields(table, candidates[0]));
+  }
+  // A ruined summary is no loss: loading builds it again from the pages.
+  const sealed = stored?.sealed && z.validate(sealedSchema, stored.sealed) ? stored.sealed : undefined;
+  return { rows: uniqueRows(table, rows), sealed, damaged };
+}

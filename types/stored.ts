@@ -1,0 +1,27 @@
+import * as z from "zod/mini";
+
+import { countField, instantField, localDateField } from "@/types/fields";
+
+const versionField = z.int().check(z.minimum(1));
+
+/** Rows are checked one by one, after any migration, so that a bad one spares the others. */
+const uncheckedRows = z.custom<unknown[]>(Array.isArray);
+
+export const storedTableSchema = z.object({
+  version: versionField,
+  rows: uncheckedRows,
+  sealed: z.optional(z.unknown()),
+});
+
+export const sealedSchema = z.object({
+  pages: countField,
+  days: z.record(localDateField, z.array(z.number())),
+});
+
+/** What a backup of any version, past or future, begins with. */
+export const backupHeaderSchema = z.object({ app: z.literal("mahir"), version: versionField });
+
+export const backupBodySchema = z.object({
+  savedAt: instantField,
+  tables: z.record(z.string(), uncheckedRows),
+});
