@@ -8,7 +8,7 @@ const CONVENTIONS = {
   en: { thousands: ",", decimal: ".", percent: "%", kilobytes: "KB", megabytes: "MB" },
   fr: { thousands: "\u202f", decimal: ",", percent: "\u202f%", kilobytes: "ko", megabytes: "Mo" },
 };
-const KILOBYTE = 1024;
+const KILOBYTE = 1000;
 
 const twoDigits = (value: number) => String(value).padStart(2, "0");
 

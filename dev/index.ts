@@ -1,0 +1,5 @@
+import { launch } from "@/launch";
+import { createServices } from "@/services";
+import { createStandInRecitationSource } from "@/test/standIns/recitationSource";
+
+launch({ ...createServices(), recitationSource: createStandInRecitationSource() });
