@@ -2,4 +2,9 @@ import { launch } from "@/launch";
 import { createServices } from "@/services";
 import { createStandInRecitationSource } from "@/test/standIns/recitationSource";
 
-launch({ ...createServices(), recitationSource: createStandInRecitationSource() });
+import { withHeavyLearner } from "./withHeavyLearner";
+
+const services = { ...createServices(), recitationSource: createStandInRecitationSource() };
+const sampleYears = Number(process.env.EXPO_PUBLIC_SAMPLE_YEARS);
+
+launch(sampleYears > 0 ? withHeavyLearner(services, sampleYears) : services);
