@@ -1,16 +1,14 @@
+import type { ReviewEvent, SavedWord } from "@/types/learner";
+import { clamp } from "@/utils/clamp";
 import { DAY_MS, MINUTE_MS } from "@/utils/localDate";
 
-export type Rating = "again" | "familiar" | "comfortable";
+export type Rating = ReviewEvent["rating"];
 
-export interface Schedule {
-  intervalDays: number;
-  ease: number;
-  dueAt: string;
-  /** How many times the word has been rated. */
-  reps: number;
-}
+type Schedule = Pick<SavedWord, "intervalDays" | "ease" | "dueAt" | "reps">;
 
-const EASE = { first: 2.3, least: 1.3, most: 3 };
+export const RATINGS: readonly Rating[] = ["again", "familiar", "comfortable"];
+
+const EASE = { first: 2.3, min: 1.3, max: 3 };
 const AGAIN_WAIT_MS = 10 * MINUTE_MS;
 const LONGEST_INTERVAL_DAYS = 36_500;
 
@@ -37,8 +35,23 @@ export function nextSchedule(before: Schedule, rating: Rating, now: number): Sch
   const wait = rating === "again" ? AGAIN_WAIT_MS : Math.round(intervalDays * DAY_MS);
   return {
     intervalDays,
-    ease: Math.min(EASE.most, Math.max(EASE.least, ease)),
+    ease: clamp(ease, EASE),
     dueAt: new Date(now + wait).toISOString(),
     reps: before.reps + 1,
   };
+}
+
+interface Wait {
+  amount: number;
+  unit: "minute" | "day" | "month" | "year";
+}
+
+/** How long a rating would put a word away, rounded for a label. */
+export function waitAfter(word: Schedule, rating: Rating): Wait {
+  const days = nextSchedule(word, rating, 0).intervalDays;
+  const rounded = (amount: number) => Number(amount.toFixed(amount < 10 ? 1 : 0));
+  if (days === 0) return { amount: AGAIN_WAIT_MS / MINUTE_MS, unit: "minute" };
+  if (days < 60) return { amount: rounded(days), unit: "day" };
+  if (days < 365) return { amount: rounded(days / 30.4), unit: "month" };
+  return { amount: rounded(days / 365), unit: "year" };
 }

@@ -2,13 +2,13 @@ import fc from "fast-check";
 
 import { countDue, dueOverWeek, longestOverdue, nextDueTime } from "@/utils/due";
 import { DAY_MS, MINUTE_MS } from "@/utils/localDate";
-import { firstSchedule, nextSchedule, type Rating } from "@/utils/schedule";
+import { firstSchedule, nextSchedule, type Rating, waitAfter } from "@/utils/schedule";
 import { travelTo } from "@/test/support/timeZone";
 
 const now = Date.parse("2027-03-10T09:00:00Z");
 const rated = (...ratings: Rating[]) =>
   ratings.reduce((word, rating) => nextSchedule(word, rating, now), firstSchedule(now));
-const waitAfter = (...ratings: Rating[]) => Date.parse(rated(...ratings).dueAt) - now;
+const delayAfter = (...ratings: Rating[]) => Date.parse(rated(...ratings).dueAt) - now;
 const dueIn = (wait: number) => ({ dueAt: new Date(now + wait).toISOString() });
 
 describe("the scheduler", () => {
@@ -18,18 +18,32 @@ describe("the scheduler", () => {
 
   test("Again brings a word back in ten minutes and lowers its ease", () => {
     expect(rated("comfortable", "again")).toMatchObject({ intervalDays: 0, ease: 2.2, reps: 2 });
-    expect(waitAfter("comfortable", "again")).toBe(10 * MINUTE_MS);
+    expect(delayAfter("comfortable", "again")).toBe(10 * MINUTE_MS);
   });
 
   test("Familiar waits a day, then 1.2 days with the fraction kept", () => {
-    expect(waitAfter("familiar")).toBe(DAY_MS);
-    expect(waitAfter("familiar", "familiar")).toBe(1.2 * DAY_MS);
+    expect(delayAfter("familiar")).toBe(DAY_MS);
+    expect(delayAfter("familiar", "familiar")).toBe(1.2 * DAY_MS);
     expect(rated("familiar").ease).toBe(2.3);
   });
 
   test("Comfortable waits three days, then multiplies by the ease from before the rating", () => {
     expect(rated("comfortable")).toMatchObject({ intervalDays: 3, ease: 2.4 });
     expect(rated("comfortable", "comfortable")).toMatchObject({ intervalDays: 3 * 2.4, ease: 2.5 });
+  });
+
+  test("a wait is told in the unit that suits it", () => {
+    const told = (intervalDays: number, rating: Rating) =>
+      Object.values(waitAfter({ ...rated(), intervalDays }, rating)).join(" ");
+    expect(told(40, "again")).toBe("10 minute");
+    expect([0, 1, 11, 100, 500, 36_500].map((days) => told(days, "familiar"))).toEqual([
+      "1 day",
+      "1.2 day",
+      "13 day",
+      "3.9 month",
+      "1.6 year",
+      "100 year",
+    ]);
   });
 
   test("ease stays within 1.3 and 3.0, and the date valid, through any 1,000 ratings", () => {

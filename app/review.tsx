@@ -1,0 +1,5 @@
+import { ReviewRound } from "@/components/review/ReviewRound";
+
+export default function ReviewRoute() {
+  return <ReviewRound />;
+}

@@ -1,0 +1,50 @@
+import { useState } from "react";
+import { useWindowDimensions } from "react-native";
+
+import { Button } from "@/components/Button";
+import { Copy } from "@/components/Copy";
+import { LoneWord } from "@/components/quran/LoneWord";
+import { TashkeelField } from "@/components/session/Fields";
+import { Surface } from "@/components/Surface";
+import { GUTTER } from "@/constants/layout";
+import { reviewStrings } from "@/constants/strings/review";
+import { sessionStrings } from "@/constants/strings/session";
+import { usePreference } from "@/hooks/useStore";
+import { useStrings } from "@/hooks/useStrings";
+import { loneWordSize } from "@/utils/quran/metrics";
+
+const LARGEST_WORD = 60;
+
+/** The word on its own, at the level that the learner tries it at. */
+export function WordFace({ wordText }: { wordText: string }) {
+  const t = useStrings(reviewStrings);
+  const { tashkeel, levels } = useStrings(sessionStrings);
+  const [level, setLevel] = usePreference("reviewTashkeel");
+  const [showsMarks, setShowsMarks] = useState(false);
+  const size = Math.min(LARGEST_WORD, loneWordSize(useWindowDimensions().width - 4 * GUTTER));
+  const shownLevel = showsMarks ? 1 : level;
+  return (
+    <Surface>
+      <Copy kind="caption" tone="quiet" centered>
+        {tashkeel} · {levels[shownLevel].name}
+      </Copy>
+      <TashkeelField
+        value={level}
+        onChange={(next) => {
+          setLevel(next);
+          setShowsMarks(false);
+        }}
+      />
+      <LoneWord word={wordText} level={shownLevel} size={size} testID="review-word" />
+      {level > 1 && (
+        <Button
+          compact
+          kind="plain"
+          icon={showsMarks ? "eye-off" : "eye"}
+          label={showsMarks ? t.hideMarks : t.showMarks}
+          onPress={() => setShowsMarks(!showsMarks)}
+        />
+      )}
+    </Surface>
+  );
+}
