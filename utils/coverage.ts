@@ -12,7 +12,7 @@ export interface Share {
   resumeAt: AyahPlace;
 }
 
-export interface Coverage {
+interface Coverage {
   whole: Share;
   /** In order, so juz 1 and surah 1 are at index 0. */
   juz: Share[];

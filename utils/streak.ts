@@ -1,6 +1,6 @@
 import { dayNumber, type LocalDate } from "@/utils/localDate";
 
-export interface Streak {
+interface Streak {
   current: number;
   longest: number;
 }

@@ -1,0 +1,84 @@
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import Svg, { Rect } from "react-native-svg";
+
+import { Copy } from "@/components/Copy";
+import { Tappable } from "@/components/Tappable";
+import { radius } from "@/constants/layout";
+import { khatamStrings } from "@/constants/strings/khatam";
+import { useFormat } from "@/hooks/useFormat";
+import { usePalette } from "@/hooks/usePalette";
+import { useStrings } from "@/hooks/useStrings";
+import type { AyahPlace } from "@/types/quran";
+import { clamp } from "@/utils/clamp";
+import type { Share } from "@/utils/coverage";
+
+/** The margin around each cell, as a part of its side. */
+const MARGIN = 0.05;
+const ROW_HEIGHT = 50;
+
+/** Ink deepens with the share read, but leaps the middle tones, on which no text has enough contrast. */
+function shadeOf(percent: number) {
+  if (percent >= 50) return { opacity: 0.4 + 0.006 * percent, tone: "onInk" } as const;
+  return { opacity: percent === 0 ? 0.06 : 0.14 + 0.003 * percent, tone: "text" } as const;
+}
+
+/** Only counts that divide 30, so that every row is full. */
+const columnsIn = (room: number) => (room >= 600 ? 10 : room >= 350 ? 6 : room >= 260 ? 5 : 3);
+
+export function KhatamGrid({ juz, onOpen }: { juz: Share[]; onOpen: (place: AyahPlace) => void }) {
+  const t = useStrings(khatamStrings);
+  const format = useFormat();
+  const { ink } = usePalette();
+  const { width, fontScale } = useWindowDimensions();
+  const columns = columnsIn(width / fontScale);
+  const across = (cells: number) => `${(100 * cells) / columns}%`;
+  const down = (cells: number) => `${(100 * cells * columns) / juz.length}%`;
+  const rows = Array.from({ length: juz.length / columns }, (_, row) => row * columns);
+
+  return (
+    <View>
+      <View aria-hidden style={StyleSheet.absoluteFill}>
+        <Svg width="100%" height="100%">
+          {juz.map(({ percent }, index) => (
+            <Rect
+              key={index}
+              x={across((index % columns) + MARGIN)}
+              y={down(Math.floor(index / columns) + MARGIN)}
+              width={across(1 - 2 * MARGIN)}
+              height={down(1 - 2 * MARGIN)}
+              rx={radius.small}
+              fill={ink}
+              fillOpacity={shadeOf(percent).opacity}
+            />
+          ))}
+        </Svg>
+      </View>
+      {rows.map((start) => (
+        <View key={start} style={[styles.row, { height: ROW_HEIGHT * clamp(fontScale, { min: 1, max: 2 }) }]}>
+          {juz.slice(start, start + columns).map(({ percent, resumeAt }, column) => (
+            <Tappable
+              key={column}
+              aria-label={t.juzShare(start + column + 1, format.percent(percent))}
+              onPress={() => onOpen(resumeAt)}
+              style={styles.cell}
+            >
+              <Copy kind="tag" tone={shadeOf(percent).tone}>
+                {start + column + 1}
+              </Copy>
+              {percent > 0 && percent < 100 && (
+                <Copy kind="caption" tone={shadeOf(percent).tone}>
+                  {format.percent(percent)}
+                </Copy>
+              )}
+            </Tappable>
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row" },
+  cell: { flex: 1, alignItems: "center", justifyContent: "center" },
+});

@@ -1,0 +1,105 @@
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Copy } from "@/components/Copy";
+import { DayDisc } from "@/components/progress/DayDisc";
+import { RoundButton } from "@/components/RoundButton";
+import { space } from "@/constants/layout";
+import { streakStrings } from "@/constants/strings/streak";
+import { useStreak } from "@/hooks/progress/useStreak";
+import { useFormat } from "@/hooks/useFormat";
+import { useStrings } from "@/hooks/useStrings";
+import { firstOf, monthAfter, monthBefore, monthOf, weeksOf } from "@/utils/calendar";
+import { type LocalDate, noonOf } from "@/utils/localDate";
+
+export function MonthCalendar() {
+  const t = useStrings(streakStrings);
+  const format = useFormat();
+  const { activeDays, today } = useStreak();
+  const [month, setMonth] = useState(monthOf(today));
+  const practisedMonths = Array.from(activeDays, monthOf);
+  const months = [monthOf(today), ...practisedMonths];
+  const title = format.date(noonOf(firstOf(month)), "MMMM yyyy");
+  const spoken = (date: LocalDate) =>
+    [format.date(noonOf(date), "EEEE d MMMM"), date === today && t.today, activeDays.has(date) && t.practised]
+      .filter(Boolean)
+      .join(", ");
+
+  return (
+    <View style={styles.calendar}>
+      <View style={styles.row}>
+        <RoundButton
+          kind="sand"
+          icon="chevron-left"
+          label={t.previousMonth}
+          disabled={months.every((other) => other >= month)}
+          onPress={() => setMonth(monthBefore(month))}
+        />
+        <View aria-live="polite" style={styles.cell}>
+          <Copy kind="section" centered role="heading" aria-level={2}>
+            {title[0].toUpperCase() + title.slice(1)}
+          </Copy>
+          <Copy kind="detail" tone="second" centered>
+            {t.daysPractised(practisedMonths.filter((other) => other === month).length)}
+          </Copy>
+        </View>
+        <RoundButton
+          kind="sand"
+          icon="chevron-right"
+          label={t.nextMonth}
+          disabled={months.every((other) => other <= month)}
+          onPress={() => setMonth(monthAfter(month))}
+        />
+      </View>
+      <View aria-hidden style={[styles.row, styles.apart]}>
+        {t.weekdays.map((weekday) => (
+          <Copy key={weekday} kind="eyebrow" tone="quiet" centered style={styles.cell}>
+            {weekday[0]}
+          </Copy>
+        ))}
+      </View>
+      {weeksOf(month).map((week, row) => (
+        <View key={row} style={styles.row}>
+          {week.map((date, day) =>
+            monthOf(date) === month ? (
+              <View key={day} accessible role="img" aria-label={spoken(date)} style={styles.cell}>
+                <DayDisc
+                  size={36}
+                  text={String(Number(date.slice(8)))}
+                  isPractised={activeDays.has(date)}
+                  isToday={date === today}
+                  isAhead={date > today}
+                />
+              </View>
+            ) : (
+              <View key={day} style={styles.cell} />
+            ),
+          )}
+        </View>
+      ))}
+      <View aria-hidden style={[styles.legend, styles.apart]}>
+        <View style={styles.key}>
+          <DayDisc size={14} isPractised />
+          <Copy kind="detail" tone="second">
+            {t.practised}
+          </Copy>
+        </View>
+        <View style={styles.key}>
+          <DayDisc size={14} isToday />
+          <Copy kind="detail" tone="second">
+            {t.today}
+          </Copy>
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  calendar: { gap: space.sm },
+  row: { flexDirection: "row", alignItems: "center" },
+  cell: { flex: 1, alignItems: "center" },
+  apart: { marginTop: space.sm },
+  legend: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center", columnGap: space.xl },
+  key: { flexDirection: "row", alignItems: "center", gap: space.sm },
+});

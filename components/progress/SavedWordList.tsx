@@ -1,0 +1,82 @@
+import { FlashList } from "@shopify/flash-list";
+import { useDeferredValue, useState } from "react";
+import { Keyboard, StyleSheet, View } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+
+import { Copy } from "@/components/Copy";
+import { Guidance } from "@/components/Guidance";
+import { WordLens } from "@/components/lens/WordLens";
+import { Hairline } from "@/components/progress/Hairline";
+import { SavedWordRow } from "@/components/progress/SavedWordRow";
+import { SearchField } from "@/components/reader/SearchField";
+import { NoSavedWords } from "@/components/review/NoSavedWords";
+import { ScrollColumn } from "@/components/ScrollColumn";
+import { GUTTER, space } from "@/constants/layout";
+import { progressStrings } from "@/constants/strings/progress";
+import { useSavedWords } from "@/hooks/review/useSavedWords";
+import { useFormat } from "@/hooks/useFormat";
+import { useStrings } from "@/hooks/useStrings";
+import type { WordPlace } from "@/types/quran";
+import { matchSavedWords } from "@/utils/search/savedWords";
+
+function SearchableWords({ onOpen }: { onOpen: (place: WordPlace) => void }) {
+  const t = useStrings(progressStrings);
+  const format = useFormat();
+  const { words, now } = useSavedWords();
+  const [typed, setTyped] = useState("");
+  const query = useDeferredValue(typed);
+  const newestFirst = [...matchSavedWords(words, query)].reverse();
+  return (
+    <GestureHandlerRootView>
+      <View style={styles.search}>
+        <SearchField
+          label={t.searchWords}
+          placeholder={t.searchExample}
+          value={typed}
+          onChangeText={setTyped}
+        />
+        <Copy kind="eyebrow" tone="second" aria-live="polite">
+          {t.wordCount(newestFirst.length, format.number(newestFirst.length))}
+        </Copy>
+      </View>
+      <FlashList
+        // Each search starts at the top of its own list.
+        key={query}
+        data={newestFirst}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <SavedWordRow word={item} now={now} onOpen={onOpen} />}
+        ItemSeparatorComponent={Hairline}
+        ListEmptyComponent={<Guidance icon="search" title={t.noMatch} detail={t.noMatchDetail} />}
+        // Otherwise a first row that is put back would land out of sight, above the others.
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+      />
+    </GestureHandlerRootView>
+  );
+}
+
+export function SavedWordList() {
+  const hasWords = useSavedWords().words.length > 0;
+  const [lensPlace, setLensPlace] = useState<WordPlace | null>(null);
+
+  function openLens({ surah, ayah, wordIndex }: WordPlace) {
+    Keyboard.dismiss();
+    setLensPlace({ surah, ayah, wordIndex });
+  }
+
+  return (
+    <>
+      {hasWords ? (
+        <SearchableWords onOpen={openLens} />
+      ) : (
+        <ScrollColumn>
+          <NoSavedWords />
+        </ScrollColumn>
+      )}
+      <WordLens place={lensPlace} onClose={() => setLensPlace(null)} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ search: { gap: space.lg, padding: GUTTER, paddingBottom: space.sm } });
