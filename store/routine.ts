@@ -5,7 +5,7 @@ import { preferencesChanged } from "@/store/preferences";
 import { ratingUndone, wordRated } from "@/store/reviewEvents";
 import type { AyahPlace } from "@/types/quran";
 import type { DailyPractice, KhatamPlan, Reminder, Routine } from "@/types/routine";
-import { ayahAfter, ayahOf } from "@/utils/routine/passages";
+import { ayahAfter, ayahOf, spanHolds } from "@/utils/routine/passages";
 import { advancePractice, type StepReport } from "@/utils/routine/steps";
 
 const initialState: Routine = {
@@ -55,9 +55,10 @@ export const routineSlice = createSlice({
       if (practice?.step === "review") practice.step = "drill";
     },
     pacedStepReported(routine, { payload }: PayloadAction<StepReport>) {
-      // A step's session reports once more as it leaves the screen, when the next step has begun.
-      if (routine.practice?.step !== payload.step) return;
-      routine.practice = advancePractice(routine.practice, payload);
+      const { practice } = routine;
+      // A session reports once more as it leaves the screen, when another step or practice may have begun.
+      if (practice?.step !== payload.step || !spanHolds(practice.passage, payload.place)) return;
+      routine.practice = advancePractice(practice, payload);
       if (payload.step === "guided") {
         routine.nextPlace = payload.finished ? ayahAfter(payload.place) : ayahOf(payload.place);
       }

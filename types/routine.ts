@@ -20,7 +20,7 @@ const dailyPracticeSchema = z.object({
   passage: z.object({ first: ayahField, last: ayahField }),
   wordsToReview: countField,
   wordsReviewed: countField,
-  step: z.enum(PRACTICE_STEPS),
+  step: z.enum([...PRACTICE_STEPS, "done"]),
   /** Where the drill or the guided reading resumes. */
   place: z.object(wordPlaceFields),
   wpm: intBetween(PACE_RANGE),

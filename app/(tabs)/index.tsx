@@ -1,7 +1,43 @@
+import { router } from "expo-router";
+
+import { ContinueRow } from "@/components/home/ContinueRow";
+import { Invitation } from "@/components/home/Invitation";
+import { StreakRow } from "@/components/home/StreakRow";
+import { TodayCard } from "@/components/home/TodayCard";
+import { WaysIn } from "@/components/home/WaysIn";
+import { RoundButton } from "@/components/RoundButton";
+import { KhatamPlanRow } from "@/components/routine/KhatamPlanRow";
+import { RereadRow } from "@/components/routine/RereadRow";
+import { RowGroup } from "@/components/Rows";
 import { TabPage } from "@/components/TabPage";
 import { commonStrings } from "@/constants/strings/common";
+import { homeStrings } from "@/constants/strings/home";
 import { useStrings } from "@/hooks/useStrings";
 
 export default function HomeTab() {
-  return <TabPage title={useStrings(commonStrings).home} />;
+  const t = useStrings(homeStrings);
+  const { appName } = useStrings(commonStrings);
+  const settings = (
+    <RoundButton
+      kind="sand"
+      icon="settings"
+      label={t.settings}
+      onPress={() => router.navigate("/settings")}
+    />
+  );
+  return (
+    <TabPage title={appName} action={settings}>
+      <TodayCard />
+      <Invitation />
+      <RowGroup>
+        <StreakRow />
+        <ContinueRow />
+      </RowGroup>
+      <WaysIn />
+      <RowGroup>
+        <RereadRow />
+        <KhatamPlanRow />
+      </RowGroup>
+    </TabPage>
+  );
 }

@@ -22,12 +22,17 @@ interface PlannerInput {
   khatam: { plan: KhatamPlan; standing: KhatamStanding } | null;
 }
 
+/** The passage is gone through twice. */
+export const wordsThatFit = (minutes: number, wpm: number) => (minutes * wpm) / 2;
+
+export const fitsPractice = (portionWords: number, room: number) => portionWords <= room * PORTION_STRETCH;
+
 /** As much of today's portion as fits. Once that is read, what the khatam holds next. */
 function passageOfPlan(plan: KhatamPlan, standing: KhatamStanding, room: number): AyahSpan | undefined {
   const portion = portionLeft(plan, standing);
   const { ayahs } = portion.words > 0 ? portion : takeUnread(standing, room);
   if (ayahs.length === 0) return undefined;
-  const nearlyFits = portion.words > room && portion.words <= room * PORTION_STRETCH;
+  const nearlyFits = portion.words > room && fitsPractice(portion.words, room);
   const reach = passageNear(ayahs[0], nearlyFits ? portion.words : room);
   const inReach = ayahs.filter((place) => spanHolds(reach, place));
   return { first: inReach[0], last: inReach[inReach.length - 1] };
@@ -38,7 +43,7 @@ export function planPractice(input: PlannerInput): DailyPractice {
   const { date, dailyMinutes, wpm, tashkeel, dueCount, nextPlace, khatam } = input;
   const wordsToReview = Math.min(dueCount, dailyMinutes * REVIEWS_PER_MINUTE);
   const passageMinutes = dailyMinutes - (wordsToReview * REVIEW_WORD_MS) / MINUTE_MS;
-  const room = (passageMinutes * wpm) / 2;
+  const room = wordsThatFit(passageMinutes, wpm);
   const passage =
     (khatam && passageOfPlan(khatam.plan, khatam.standing, room)) ?? passageNear(nextPlace, room);
   return {

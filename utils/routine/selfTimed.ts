@@ -11,6 +11,13 @@ import { passageNear } from "./passages";
 /** Below this, the clock was left running: it is fifteen seconds a word. */
 const SLOWEST_READING_WPM = 4;
 
+export interface TimedPassage {
+  passage: AyahSpan;
+  startedAt: number;
+  /** Active time, in whole milliseconds. */
+  ms: number;
+}
+
 export const readingRate = (words: number, ms: number) => Math.round((words * MINUTE_MS) / ms);
 
 export type TimeDoubt = "tooShort" | "tooLong";

@@ -1,4 +1,5 @@
-import type { SessionResult } from "@/types/practice";
+import { PRACTICE_STEPS } from "@/constants/routine";
+import type { SessionPlan, SessionResult } from "@/types/practice";
 import type { DailyPractice } from "@/types/routine";
 import { MINUTE_MS } from "@/utils/localDate";
 import { toWordOffset, wordCountIn } from "@/utils/quran/words";
@@ -6,7 +7,7 @@ import { toWordOffset, wordCountIn } from "@/utils/quran/words";
 /** Reading a due word, a glance at its ayah now and then, and a rating. */
 export const REVIEW_WORD_MS = 8000;
 
-export type PracticeStep = Exclude<DailyPractice["step"], "done">;
+export type StepName = Exclude<DailyPractice["step"], "done">;
 
 export interface StepReport extends Pick<
   SessionResult,
@@ -15,14 +16,14 @@ export interface StepReport extends Pick<
   step: "drill" | "guided";
 }
 
-export const stepsOf = ({ wordsToReview }: DailyPractice): PracticeStep[] =>
-  wordsToReview > 0 ? ["review", "drill", "guided"] : ["drill", "guided"];
+export const stepsOf = ({ wordsToReview }: DailyPractice): StepName[] =>
+  PRACTICE_STEPS.filter((step) => step !== "review" || wordsToReview > 0);
 
 export const reviewsLeft = ({ step, wordsToReview, wordsReviewed }: DailyPractice) =>
   step === "review" ? Math.max(0, wordsToReview - wordsReviewed) : 0;
 
 /** From 0 to 1. */
-export function shareOfStep(practice: DailyPractice, step: PracticeStep): number {
+export function shareOfStep(practice: DailyPractice, step: StepName): number {
   const { passage, place, wordsToReview } = practice;
   if (practice.step === "done") return 1;
   if (practice.step !== step) {
@@ -57,3 +58,33 @@ export function advancePractice(practice: DailyPractice, report: StepReport): Da
     counted: finished ? null : { startAt, wordsShown, elapsedMs },
   };
 }
+
+export const sessionPlanOf = ({ step, passage, place, wpm, tashkeel }: DailyPractice): SessionPlan => ({
+  mode: step === "drill" ? "recognition" : "guided",
+  source: { type: "passage", span: passage },
+  from: place,
+  wpm,
+  tashkeel,
+  minutes: null,
+});
+
+/** A finished practice as if it had been one session, for its Summary. */
+export function asOneSession(practice: DailyPractice): SessionResult {
+  const { passage, place, wordsShown, elapsedMs, wpm, tashkeel } = practice;
+  return {
+    plan: sessionPlanOf(practice),
+    startAt: practice.startAt ?? practice.date,
+    recorded: true,
+    finished: true,
+    share: 1,
+    place,
+    shown: [{ start: 0, end: wordCountIn(passage) }],
+    wordsShown,
+    elapsedMs,
+    wpm,
+    last: { wpm, tashkeel, listen: false },
+    audioLed: false,
+  };
+}
+
+export const roughMinutes = (ms: number) => Math.max(1, Math.round(ms / MINUTE_MS));

@@ -1,0 +1,43 @@
+import { useIsFocused } from "expo-router";
+import { StyleSheet, View } from "react-native";
+
+import { Copy } from "@/components/Copy";
+import { WeekDiscs } from "@/components/progress/WeekDiscs";
+import { space } from "@/constants/layout";
+import { streakStrings } from "@/constants/strings/streak";
+import { useStreak } from "@/hooks/progress/useStreak";
+import { useStrings } from "@/hooks/useStrings";
+
+export function StreakRow() {
+  const t = useStrings(streakStrings);
+  const { current } = useStreak();
+  const isFocused = useIsFocused();
+  return (
+    <View style={styles.row}>
+      <View accessible>
+        <Copy kind="eyebrow" tone="quiet">
+          {t.streak}
+        </Copy>
+        <Copy kind="section">
+          <Copy kind="section" testID={isFocused ? "streak-count" : undefined}>
+            {current}
+          </Copy>
+          {` ${t.dayUnit(current)}`}
+        </Copy>
+      </View>
+      <WeekDiscs />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+  },
+});

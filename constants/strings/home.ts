@@ -1,0 +1,29 @@
+const en = {
+  settings: "Settings",
+  continue: "Continue",
+  review: "Review",
+  due: (count: number): string => (count === 1 ? "word due" : "words due"),
+  recognitionHint: "One word at a time",
+  guidedHint: "Follow the lit word",
+  readHint: "All 114 surahs",
+  invitation: "Make it yours",
+  invitationDetail: "Pace, length and place, in a minute",
+  decline: "No thanks",
+  declined: "You can set these at any time in Settings.",
+};
+
+const fr: typeof en = {
+  settings: "Réglages",
+  continue: "Continuer",
+  review: "Révision",
+  due: (count) => (count < 2 ? "mot à revoir" : "mots à revoir"),
+  recognitionHint: "Un mot à la fois",
+  guidedHint: "Suivre le mot éclairé",
+  readHint: "Les 114 sourates",
+  invitation: "À votre mesure",
+  invitationDetail: "Rythme, durée et départ, en 1\u00a0min",
+  decline: "Non merci",
+  declined: "Vous retrouverez ces choix dans les Réglages.",
+};
+
+export const homeStrings = { en, fr };

@@ -1,0 +1,53 @@
+import { useState } from "react";
+
+import { REREAD_ROUNDS } from "@/constants/routine";
+import { useAppDispatch } from "@/hooks/useStore";
+import { firstReadingTimed } from "@/store/readingWeeks";
+import { routineChanged } from "@/store/routine";
+import type { WordPlace } from "@/types/quran";
+import { toLocalDate } from "@/utils/localDate";
+import { toWordOffset, wordCountIn } from "@/utils/quran/words";
+import { ayahAfter } from "@/utils/routine/passages";
+import type { TimeDoubt, TimedPassage } from "@/utils/routine/selfTimed";
+
+import { useKeepReading } from "./useKeepReading";
+
+/** Three readings of one passage, the first already under way. Each is stored as it ends. */
+export function useRereading() {
+  const dispatch = useAppDispatch();
+  const keep = useKeepReading();
+  const [isReading, setIsReading] = useState(true);
+  const [times, setTimes] = useState<number[]>([]);
+  const [doubt, setDoubt] = useState<TimeDoubt>();
+  const [tapped, setTapped] = useState<WordPlace[]>([]);
+
+  function finish(reading: TimedPassage) {
+    const { passage, startedAt, ms } = reading;
+    const refusal = keep(reading);
+    setIsReading(false);
+    setDoubt(refusal);
+    if (refusal) return;
+    setTimes([...times, ms]);
+    if (times.length > 0) return;
+    dispatch(firstReadingTimed({ date: toLocalDate(startedAt), words: wordCountIn(passage), ms }));
+    dispatch(routineChanged({ rereadPlace: ayahAfter(passage.last) }));
+  }
+
+  function toggleWord(place: WordPlace) {
+    setTapped((words) => {
+      const others = words.filter((word) => toWordOffset(word) !== toWordOffset(place));
+      return others.length < words.length ? others : [...words, place];
+    });
+  }
+
+  return {
+    isReading,
+    setIsReading,
+    isOver: times.length >= REREAD_ROUNDS,
+    times,
+    doubt,
+    tapped,
+    toggleWord,
+    finish,
+  };
+}
