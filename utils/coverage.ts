@@ -20,7 +20,7 @@ interface Coverage {
 }
 
 /** Rounded, but 100 only when all is read and 0 only when nothing is. */
-function percentRead(read: number, total: number): number {
+export function percentRead(read: number, total: number): number {
   const percent = Math.round((100 * read) / total);
   return read === 0 || read === total ? percent : Math.min(99, Math.max(1, percent));
 }

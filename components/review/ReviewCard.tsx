@@ -16,8 +16,15 @@ import { useStrings } from "@/hooks/useStrings";
 import type { SavedWord } from "@/types/learner";
 import { formatNamedPlace } from "@/utils/quran/places";
 
-/** One due word, with its ayah behind a tap. `share` is how much of the round is done. */
-export function ReviewCard({ word, share }: { word: SavedWord; share: number }) {
+interface Props {
+  word: SavedWord;
+  /** How much of the round is done, from 0 to 1. */
+  share: number;
+  onSkip?: () => void;
+}
+
+/** One due word, with its ayah behind a tap. */
+export function ReviewCard({ word, share, onSkip }: Props) {
   const t = useStrings(reviewStrings);
   const scroll = useRef<ScrollView>(null);
   const [showsAyah, setShowsAyah] = useState(false);
@@ -57,6 +64,7 @@ export function ReviewCard({ word, share }: { word: SavedWord; share: number }) 
       ) : (
         <Button icon="book-open" label={t.showAyah} onPress={() => setShowsAyah(true)} />
       )}
+      {onSkip && <Button compact kind="plain" label={t.skip} onPress={onSkip} />}
     </ScrollColumn>
   );
 }

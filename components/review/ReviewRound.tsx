@@ -11,11 +11,11 @@ import { type RoundOptions, useReviewRound } from "@/hooks/review/useReviewRound
 import { useFormat } from "@/hooks/useFormat";
 import { useStrings } from "@/hooks/useStrings";
 
-export function ReviewRound({ title, ...options }: RoundOptions & { title?: string }) {
+export function ReviewRound({ title, limit, onFinish }: RoundOptions & { title?: string }) {
   const t = useStrings(reviewStrings);
   const common = useStrings(commonStrings);
   const format = useFormat();
-  const { word, position, total, events, nextDueAt, rate, undo } = useReviewRound(options);
+  const { word, position, total, events, nextDueAt, rate, undo } = useReviewRound({ limit, onFinish });
   const header = {
     title: title ?? t.title,
     action: undo && <RoundButton icon="rotate-ccw" label={common.undo} onPress={undo} />,
@@ -29,11 +29,11 @@ export function ReviewRound({ title, ...options }: RoundOptions & { title?: stri
         scroll={false}
         footer={<RatingBar word={word} onRate={rate} />}
       >
-        <ReviewCard key={word.id} word={word} share={events.length / total} />
+        <ReviewCard key={word.id} word={word} share={events.length / total} onSkip={onFinish} />
       </Page>
     );
   }
-  if (options.onFinish) return <Page {...header} />;
+  if (onFinish) return <Page {...header} />;
   if (events.length > 0) {
     return (
       <Page {...header} footer={<RoundEndFooter nextDueAt={nextDueAt} />}>

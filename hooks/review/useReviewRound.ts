@@ -15,7 +15,7 @@ export interface RoundOptions {
   /** The most ratings that the round asks for. */
   limit?: number;
   /** Called in place of the closing screen, also when nothing was due. */
-  onFinish?: (ratings: number) => void;
+  onFinish?: () => void;
 }
 
 /** A round holds no list of its own: it asks for the longest overdue word, so words join as they fall due. */
@@ -47,7 +47,7 @@ export function useReviewRound({ limit = Infinity, onFinish }: RoundOptions) {
     setUndoable(undefined);
   }
 
-  const finish = useEffectEvent(() => onFinish?.(rated.length));
+  const finish = useEffectEvent(() => onFinish?.());
   useEffect(() => {
     if (!isOver) return;
     const timer = setTimeout(() => finish(), undoable ? DOUBLE_TAP_MS : 0);
