@@ -1,5 +1,6 @@
 const en = {
   title: "Bookmarks",
+  one: "Bookmark",
   add: (place: string) => `Bookmark ${place}`,
   remove: (place: string) => `Remove bookmark ${place}`,
   added: (place: string) => `Bookmarked ${place}`,
@@ -22,6 +23,7 @@ const en = {
 
 const fr: typeof en = {
   title: "Signets",
+  one: "Signet",
   add: (place) => `Placer un signet sur ${place}`,
   remove: (place) => `Retirer le signet ${place}`,
   added: (place) => `Signet placé sur ${place}`,

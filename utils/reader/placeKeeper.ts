@@ -26,6 +26,8 @@ export function createPlaceKeeper(surface: ReadingSurface, openedAt: number) {
   let place = openedAt;
   let top = openedAt;
   let motion: "held" | "gliding" | "free" = "held";
+  /** The offset at which the last jump came to rest, until the learner moves from it. */
+  let restedAt: number | undefined;
   let isWatched = false;
   let cancelMotion: (() => void) | undefined;
   let cancelDwell: (() => void) | undefined;
@@ -45,12 +47,12 @@ export function createPlaceKeeper(surface: ReadingSurface, openedAt: number) {
     if (view) surface.markRead(Math.min(place, firstWholeAyah(view)), view.ayahCount);
   }
 
-  function release() {
-    if (motion === "free") return;
+  function rest() {
     const view = surface.view();
     cancelMotion?.();
     motion = "free";
     top = view ? topAyah(view) : place;
+    restedAt = view?.offset;
   }
 
   function hold() {
@@ -60,7 +62,7 @@ export function createPlaceKeeper(surface: ReadingSurface, openedAt: number) {
     if (!view) return;
     const { y } = view.rowOf(place);
     if (Math.abs(y - view.offset) >= SLACK) surface.scrollTo(y, false);
-    cancelMotion = surface.after(SETTLE_MS, release);
+    cancelMotion = surface.after(SETTLE_MS, rest);
   }
 
   function moveTo(ayah: number) {
@@ -70,7 +72,9 @@ export function createPlaceKeeper(surface: ReadingSurface, openedAt: number) {
 
   function readOn() {
     const view = surface.view();
-    const reached = view && isWatched ? topAyah(view) : top;
+    if (!view || view.offset === restedAt) return;
+    restedAt = undefined;
+    const reached = topAyah(view);
     if (reached === top) return;
     if (reached > top) surface.markRead(top, reached - 1);
     top = reached;
@@ -79,11 +83,15 @@ export function createPlaceKeeper(surface: ReadingSurface, openedAt: number) {
 
   return {
     /** The learner has begun to scroll. */
-    release,
+    release() {
+      if (motion !== "free") rest();
+      restedAt = undefined;
+    },
+    currentAyah: () => place,
     /** The rows are about to change their heights. */
     hold,
     laidOut() {
-      if (motion === "held") hold();
+      if (motion === "held" || (motion === "free" && restedAt !== undefined)) hold();
       watchEnd();
     },
     scrolled() {

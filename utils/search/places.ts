@@ -34,8 +34,8 @@ function readQuery(typed: string) {
   };
 }
 
-const surahFinding = (surah: number): PlaceFinding => ({ kind: "surah", place: { surah, ayah: 1 } });
-const juzFinding = (juz: number): PlaceFinding => ({ kind: "juz", place: juzSpan(juz).first });
+export const surahFinding = (surah: number): PlaceFinding => ({ kind: "surah", place: { surah, ayah: 1 } });
+export const juzFinding = (juz: number): PlaceFinding => ({ kind: "juz", place: juzSpan(juz).first });
 const ayahFinding = (place: AyahPlace): PlaceFinding => ({ kind: "ayah", place });
 
 function ayahOf(surahs: number[], ayah: number): Places {

@@ -1,0 +1,14 @@
+import { useLocalSearchParams } from "expo-router";
+
+import { Reader } from "@/components/reader/Reader";
+import { LinkDeadEnd } from "@/components/session/LinkDeadEnd";
+import { formatPlace } from "@/utils/quran/places";
+import { parseReaderLink } from "@/utils/reader/link";
+import { isLinkProblem } from "@/utils/session/sourceText";
+
+export default function ReaderRoute() {
+  const { surah, ayah } = useLocalSearchParams<{ surah: string; ayah?: string }>();
+  const opening = parseReaderLink(surah, ayah);
+  if (isLinkProblem(opening)) return <LinkDeadEnd problem={opening} />;
+  return <Reader key={formatPlace(opening)} opening={opening} isGlance={!ayah} />;
+}

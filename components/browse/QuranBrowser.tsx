@@ -1,0 +1,47 @@
+import { useDeferredValue, useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { SearchField } from "@/components/reader/SearchField";
+import { GUTTER, space } from "@/constants/layout";
+import { browseStrings } from "@/constants/strings/browse";
+import { useTextLoad } from "@/hooks/quran/useQuranText";
+import { openFinding } from "@/hooks/reader/openReader";
+import { usePreference } from "@/hooks/useStore";
+import { useStrings } from "@/hooks/useStrings";
+import { searchQuran } from "@/utils/search/searchQuran";
+
+import { Contents } from "./Contents";
+import { FindingList } from "./FindingList";
+
+/** The search field, over what it finds or else the table of contents. */
+export function QuranBrowser() {
+  const t = useStrings(browseStrings);
+  const [typed, setTyped] = useState("");
+  // The key shows in the field first, and the search follows.
+  const query = useDeferredValue(typed).trim();
+  const [language] = usePreference("transLang");
+  const { text } = useTextLoad();
+
+  function openFirst() {
+    const [first] = searchQuran(typed, text, language).found;
+    if (first) openFinding(first);
+  }
+
+  return (
+    <>
+      <View style={styles.search}>
+        <SearchField
+          testID="search"
+          label={t.search}
+          placeholder={t.searchHint}
+          value={typed}
+          onChangeText={setTyped}
+          onSubmitEditing={openFirst}
+        />
+      </View>
+      {query ? <FindingList key={query} findings={searchQuran(query, text, language)} /> : <Contents />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ search: { paddingHorizontal: GUTTER, paddingBottom: space.sm } });
