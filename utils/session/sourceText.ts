@@ -49,7 +49,7 @@ export function parseSource(text: string): PracticeSource | LinkProblem {
   const numbers = (text.match(/\d+/g) ?? []).map(Number);
   const shape = text
     .toLowerCase()
-    .replace(/\d{1,6}/g, "#")
+    .replace(/\d{1,6}/g, "N")
     .replace(/\s/g, "");
   const [number] = numbers;
   const first = { surah: number, ayah: numbers[1] };
@@ -60,17 +60,17 @@ export function parseSource(text: string): PracticeSource | LinkProblem {
     (ayahCountIn(span) > 0 ? { type, span } : { cause: "unreadable" });
 
   switch (shape) {
-    case "surah:#":
+    case "surah:N":
       return placeProblem({ surah: number, ayah: 1 }) ?? { type: "surah", surah: number };
-    case "juz:#":
+    case "juz:N":
       return isJuzNumber(number) ? { type: "juz", juz: number } : { cause: "noSuchJuz", juz: number };
-    case "bookmark:#:#":
+    case "bookmark:N:N":
       return placeProblem(first) ?? { type: "bookmark", place: first };
-    case "passage:#:#-#:#":
+    case "passage:N:N-N:N":
       return overSpan("passage");
-    case "warmup:#:#-#:#":
+    case "warmup:N:N-N:N":
       return overSpan("warmup");
-    case "common:#":
+    case "common:N":
       return COMMON_WORD_SETS.some(({ size }) => size === number)
         ? { type: "common", size: number }
         : { cause: "unreadable" };
