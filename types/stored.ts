@@ -7,9 +7,10 @@ const versionField = z.int().check(z.minimum(1));
 /** Rows are checked one by one, after any migration, so that a bad one spares the others. */
 const uncheckedRows = z.custom<unknown[]>(Array.isArray);
 
+/** Only the version is required here, since a later build may lay out the rest differently. */
 export const storedTableSchema = z.object({
   version: versionField,
-  rows: uncheckedRows,
+  rows: z.optional(z.unknown()),
   sealed: z.optional(z.unknown()),
 });
 

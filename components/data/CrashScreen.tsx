@@ -11,10 +11,17 @@ import { FaultPage } from "./FaultPage";
 export function CrashScreen({ retry }: ErrorBoundaryProps) {
   const t = useStrings(storageStrings);
   const common = useStrings(commonStrings);
+
+  function leave() {
+    goHome();
+    // The screen may be Home itself, or a tab, which stays mounted.
+    void retry();
+  }
+
   return (
     <FaultPage icon="alert-circle" {...t.crash}>
       <Button label={common.tryAgain} onPress={retry} />
-      <Button kind="sand" label={common.goHome} onPress={goHome} />
+      <Button kind="sand" label={common.goHome} onPress={leave} />
     </FaultPage>
   );
 }

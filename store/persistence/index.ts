@@ -4,7 +4,7 @@ import { clearDamageMarks, readMending } from "./damage";
 import { createKeeper, type KeeperOptions } from "./keeper";
 import { readWholeTables } from "./loading";
 import { type PagedTableName, pageKey } from "./pages";
-import { RESET_MARKER, type Shelves } from "./shelves";
+import type { Shelves } from "./shelves";
 import { findDamage, mendFromSnapshot, snapshotTime, writeSnapshot } from "./snapshot";
 import { learnerTables, type RowOf, type TableRows } from "./tableRows";
 
@@ -12,7 +12,7 @@ export type LearnerData = ReturnType<typeof createLearnerData>;
 
 /** The store, and all that can be done to the data behind it. An operation that fails rejects. */
 export function createLearnerData(options: KeeperOptions) {
-  const { keyValues, snapshots } = options.storage;
+  const { snapshots } = options.storage;
   const { withShelves, hasChanges, ...keeper } = createKeeper(options);
   const { store, status } = keeper;
 
@@ -72,8 +72,8 @@ export function createLearnerData(options: KeeperOptions) {
 
     /** Once the marker is written the reset is certain: loading finishes it, now or at a later launch. */
     reset: () =>
-      withShelves(async (_, reload) => {
-        await keyValues.set(RESET_MARKER, "1");
+      withShelves(async (shelves, reload) => {
+        await shelves.markForReset();
         await reload();
       }),
 

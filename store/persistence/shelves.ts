@@ -22,6 +22,17 @@ export function findShelves(keyValues: KeyValueStore, allKeys: readonly string[]
   const current = within(keyValues, currentPrefix);
   const spare = within(keyValues, sparePrefix);
 
+  /** iOS applies a failed write in memory and stores it with the next one, so a failure is taken back. */
+  async function setMarker(key: string, isSet: boolean) {
+    const write = (on: boolean) => (on ? keyValues.set(key, "1") : keyValues.remove([key]));
+    try {
+      await write(isSet);
+    } catch (error) {
+      await write(!isSet);
+      throw error;
+    }
+  }
+
   async function emptySpare() {
     // The marker goes first, so that a half-emptied shelf is never offered.
     await spare.remove([KEPT_MARKER]);
@@ -34,6 +45,7 @@ export function findShelves(keyValues: KeyValueStore, allKeys: readonly string[]
     device: within(keyValues, PREFIXES.device),
     aside: within(keyValues, PREFIXES.aside),
     emptySpare,
+    markForReset: () => setMarker(RESET_MARKER, true),
 
     async keptBy(): Promise<StorageStatus["keptBy"]> {
       if (!allKeys.includes(sparePrefix + KEPT_MARKER)) return null;
@@ -53,7 +65,7 @@ export function findShelves(keyValues: KeyValueStore, allKeys: readonly string[]
 
     async switchToSpare(reason: NonNullable<StorageStatus["keptBy"]>) {
       await current.set(KEPT_MARKER, reason);
-      await (usesB ? keyValues.remove([SHELF_B_MARKER]) : keyValues.set(SHELF_B_MARKER, "1"));
+      await setMarker(SHELF_B_MARKER, !usesB);
     },
   };
 }

@@ -10,7 +10,7 @@ import { checkRow, rulesOf, type TableContent, uniqueRows } from "./tableRows";
 export const encodeTable = ({ rows, sealed }: TableContent) =>
   JSON.stringify({ version: FORMAT_VERSION, rows, sealed });
 
-/** Read from the text, which may be cut off or laid out as only a later build knows. */
+/** For text that does not parse. */
 const versionIn = (text: string) => Number(/^\{"version":(\d+)[,}]/.exec(text)?.[1] ?? FORMAT_VERSION);
 
 /** Gives every row that is sound, and whether anything was not. */
@@ -19,9 +19,10 @@ export function decodeTable(table: TableName, text: string): TableContent & { da
   const version = stored?.version ?? versionIn(text);
   if (version > FORMAT_VERSION) throw new StorageFault("newer");
 
-  const candidates = migrateRows(table, stored?.rows ?? salvageObjects(text), version);
+  const listed = Array.isArray(stored?.rows) ? stored.rows : undefined;
+  const candidates = migrateRows(table, listed ?? salvageObjects(text), version);
   const rows = candidates.map((row) => checkRow(table, row)).filter((row) => row !== undefined);
-  const damaged = !stored || rows.length < candidates.length;
+  const damaged = !listed || rows.length < candidates.length;
   if (rulesOf(table).kind === "single" && rows.length === 0 && candidates.length > 0) {
     rows.push(salvageFields(table, candidates[0]));
   }

@@ -6,7 +6,7 @@ import { type GivenTables, storedEntriesFor } from "@/test/support/storedData";
 const ANDROID_ROW_BYTES = 2 * 2 ** 20;
 const ANDROID_TOTAL_BYTES = 64 * 2 ** 20;
 
-export type Operation = keyof KeyValueStore;
+type Operation = keyof KeyValueStore;
 
 /** A key-value store with Android's limits. Tests make it fail by throwing from `before`. */
 export function createMemoryStore(entries: Iterable<[string, string]> = []) {
@@ -73,3 +73,10 @@ export function createStandInStorage(given: GivenTables = {}) {
 }
 
 export type StandInStorage = ReturnType<typeof createStandInStorage>;
+
+/** For a store's `before`: fails one kind of operation, on the keys that hold `keyPart`. */
+export const failing =
+  (kind: Operation, keyPart = "") =>
+  (operation: Operation, key: string) => {
+    if (operation === kind && key.includes(keyPart)) throw new Error(`Could not ${kind} ${key}`);
+  };

@@ -42,10 +42,22 @@ export function keysOfTable(table: TableName, keys: string[]) {
 export const rowsInTexts = <Table extends TableName>(texts: string[]): RowOf<Table>[] =>
   texts.flatMap((text) => JSON.parse(text).rows);
 
+interface InMemory {
+  keyValues: { values: Map<string, string> };
+}
+
 /** A table's rows as a stand-in storage holds them now, sealed pages included. */
-export function storedRows<Table extends TableName>(
-  { keyValues: { values } }: { keyValues: { values: Map<string, string> } },
-  table: Table,
-) {
+export function storedRows<Table extends TableName>({ keyValues: { values } }: InMemory, table: Table) {
   return rowsInTexts<Table>(keysOfTable(table, Array.from(values.keys())).map((key) => values.get(key)!));
+}
+
+/** Changes the text of a table or page behind the app's back, and returns the new text. */
+export function rewriteStored(
+  { keyValues: { values } }: InMemory,
+  key: string,
+  change: (text: string) => string,
+) {
+  const text = change(values.get(storageKey(key))!);
+  values.set(storageKey(key), text);
+  return text;
 }
