@@ -1,6 +1,6 @@
 import { FlashList } from "@shopify/flash-list";
-import type { PropsWithChildren, ReactElement, ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import type { PropsWithChildren, ReactElement } from "react";
+import { StyleSheet } from "react-native";
 
 import { GUTTER, space } from "@/constants/layout";
 import { usePalette } from "@/hooks/usePalette";
@@ -11,14 +11,12 @@ import { Tappable } from "./Tappable";
 interface Props<Item> {
   items: readonly Item[];
   keyOf: (item: Item) => string;
-  renderRow: (item: Item) => ReactNode;
-  onPick: (item: Item) => void;
+  renderRow: (item: Item) => ReactElement;
   empty?: ReactElement;
 }
 
 /** A long list in a sheet, of which the learner picks one row. */
-export function PickList<Item>({ items, keyOf, renderRow, onPick, empty }: Props<Item>) {
-  const borderColor = usePalette().border;
+export function PickList<Item>({ items, keyOf, renderRow, empty }: Props<Item>) {
   return (
     <FlashList
       data={items}
@@ -27,45 +25,31 @@ export function PickList<Item>({ items, keyOf, renderRow, onPick, empty }: Props
       keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={{ disabled: true }}
       ListEmptyComponent={empty}
-      renderItem={({ item }) => (
-        <Tappable onPress={() => onPick(item)} style={[styles.row, { borderColor }]}>
-          {renderRow(item)}
-        </Tappable>
-      )}
+      renderItem={({ item }) => renderRow(item)}
     />
   );
 }
 
-/** A row's usual content. Children sit at its right. */
-export function PickWording({
+export function PickRow({
   title,
-  detail,
+  onPress,
   children,
-}: PropsWithChildren<{ title: string; detail: string }>) {
+}: PropsWithChildren<{ title: string; onPress: () => void }>) {
   return (
-    <>
-      <View style={styles.wording}>
-        <Copy kind="label">{title}</Copy>
-        {detail ? (
-          <Copy kind="detail" tone="quiet">
-            {detail}
-          </Copy>
-        ) : null}
-      </View>
+    <Tappable onPress={onPress} style={[styles.row, { borderColor: usePalette().border }]}>
+      <Copy kind="label">{title}</Copy>
       {children}
-    </>
+    </Tappable>
   );
 }
 
 const styles = StyleSheet.create({
   row: {
     minHeight: 58,
-    flexDirection: "row",
-    alignItems: "center",
-    gap: space.md,
-    marginHorizontal: GUTTER,
-    paddingVertical: space.sm,
-    borderTopWidth: StyleSheet.hairlineWidth,
+    justifyContent: "center",
+    gap: 2,
+    paddingHorizontal: GUTTER,
+    paddingVertical: space.md,
+    borderBottomWidth: StyleSheet.hairlineWidth,
   },
-  wording: { flex: 1, gap: 2 },
 });

@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import { useRef } from "react";
 import { Platform, ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 
@@ -11,6 +10,7 @@ import { Surface } from "@/components/Surface";
 import { space } from "@/constants/layout";
 import { lensStrings } from "@/constants/strings/lens";
 import { useQuranText } from "@/hooks/quran/useQuranText";
+import { openReader } from "@/hooks/reader/openReader";
 import { useFormat } from "@/hooks/useFormat";
 import { useIsLowWindow } from "@/hooks/useIsLowWindow";
 import { useStrings } from "@/hooks/useStrings";
@@ -59,9 +59,9 @@ export function LensWord({ place, onList, onLeave }: Props) {
   const isLow = useIsLowWindow();
   const times = occurrencesOf(text, place).length;
 
-  function openReader() {
+  function readOn() {
     onLeave();
-    router.push(`/reader/${place.surah}?ayah=${place.ayah}`);
+    openReader(place);
   }
 
   return (
@@ -80,7 +80,7 @@ export function LensWord({ place, onList, onLeave }: Props) {
       <AyahMeaning place={place} />
       <RowGroup>
         {times > 1 && <LinkRow label={t.occurs(format.number(times))} onPress={onList} />}
-        <LinkRow label={t.openInReader} icon="book-open" onPress={openReader} />
+        <LinkRow label={t.openInReader} icon="book-open" onPress={readOn} />
       </RowGroup>
       {times === 1 && (
         <Copy kind="detail" tone="quiet" centered>

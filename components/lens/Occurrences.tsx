@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
 import { Copy } from "@/components/Copy";
-import { PickList } from "@/components/PickList";
+import { PickList, PickRow } from "@/components/PickList";
 import { LoneWord } from "@/components/quran/LoneWord";
 import { GUTTER, radius, space } from "@/constants/layout";
 import { lensStrings } from "@/constants/strings/lens";
@@ -16,15 +16,12 @@ import { occurrencesOf } from "@/utils/session/wordForms";
 
 const NEIGHBOURS = 2;
 
-function Occurrence({ place }: { place: WordPlace }) {
+function Occurrence({ place, onPress }: { place: WordPlace; onPress: () => void }) {
   const { words } = useQuranText().ayah(place);
   const lit = { backgroundColor: usePalette().lit, borderRadius: radius.small };
   const first = Math.max(0, place.wordIndex - NEIGHBOURS);
   return (
-    <View style={styles.occurrence}>
-      <Copy kind="tag" tone="second">
-        {formatNamedPlace(place)}
-      </Copy>
+    <PickRow title={formatNamedPlace(place)} onPress={onPress}>
       <View style={styles.words}>
         {words.slice(first, place.wordIndex + NEIGHBOURS + 1).map((word, index) => (
           <View key={index} style={first + index === place.wordIndex && lit}>
@@ -32,7 +29,7 @@ function Occurrence({ place }: { place: WordPlace }) {
           </View>
         ))}
       </View>
-    </View>
+    </PickRow>
   );
 }
 
@@ -54,8 +51,7 @@ export function Occurrences({ place, onPick }: { place: WordPlace; onPick: (plac
       <PickList
         items={places}
         keyOf={formatWordPlace}
-        renderRow={(item) => <Occurrence place={item} />}
-        onPick={onPick}
+        renderRow={(item) => <Occurrence place={item} onPress={() => onPick(item)} />}
       />
     </>
   );
@@ -63,6 +59,5 @@ export function Occurrences({ place, onPick }: { place: WordPlace; onPick: (plac
 
 const styles = StyleSheet.create({
   heading: { paddingHorizontal: GUTTER, paddingVertical: space.sm },
-  occurrence: { flex: 1 },
   words: { flexDirection: "row-reverse", flexWrap: "wrap" },
 });

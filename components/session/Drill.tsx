@@ -32,7 +32,7 @@ function DrillWord({ runner, size }: { runner: SessionRunner; size: number }) {
 function DrillPlace({ runner }: { runner: SessionRunner }) {
   const place = useRun(runner, (run) => formatNamedPlace(run.place));
   return (
-    <Copy kind="caption" tone="quiet" tabular>
+    <Copy kind="caption" tone="quiet">
       {place}
     </Copy>
   );

@@ -52,6 +52,7 @@ export function DrillControls({ runner, onToggle, onStep }: Props) {
               <Button
                 compact
                 kind="plain"
+                icon="sliders"
                 label={t.adjust}
                 onPress={() => setSheet("adjust")}
                 style={styles.share}
@@ -59,6 +60,7 @@ export function DrillControls({ runner, onToggle, onStep }: Props) {
               <Button
                 compact
                 kind="plain"
+                icon="square"
                 label={t.end}
                 onPress={() => runner.send({ type: "end" })}
                 style={styles.share}

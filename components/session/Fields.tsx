@@ -3,12 +3,11 @@ import { StyleSheet, View } from "react-native";
 import { Segments } from "@/components/Choices";
 import { Copy } from "@/components/Copy";
 import { LoneWord } from "@/components/quran/LoneWord";
-import { TextGate } from "@/components/quran/TextGate";
 import { SliderField } from "@/components/SliderField";
 import { space } from "@/constants/layout";
 import { MINUTES_RANGE, PACE_RANGE } from "@/constants/limits";
 import { sessionStrings } from "@/constants/strings/session";
-import { useQuranText } from "@/hooks/quran/useQuranText";
+import { useTextLoad } from "@/hooks/quran/useQuranText";
 import { useStrings } from "@/hooks/useStrings";
 import type { TashkeelLevel, WordPlace } from "@/types/quran";
 import { TASHKEEL_LEVELS } from "@/utils/quran/tashkeel";
@@ -28,26 +27,26 @@ export function DurationField(props: Props<number>) {
   return <SliderField label={t.duration} valueText={t.minutes(props.value)} {...MINUTES_RANGE} {...props} />;
 }
 
-/** "Ar-Rahman", which everyone knows and which looks different at each level. */
-const PREVIEW_WORD: WordPlace = { surah: 1, ayah: 1, wordIndex: 2 };
-
-function PreviewWord({ level }: { level: TashkeelLevel }) {
-  return (
-    <LoneWord word={useQuranText().word(PREVIEW_WORD)} level={level} size={30} testID="tashkeel-preview" />
-  );
-}
-
-export function TashkeelField({ value, onChange }: Props<TashkeelLevel>) {
+export function TashkeelSegments(props: Props<TashkeelLevel>) {
   const t = useStrings(sessionStrings);
   const options = TASHKEEL_LEVELS.map((level) => ({
     value: level,
     label: String(level),
     spokenLabel: t.level(level, t.levels[level].name),
   }));
+  return <Segments label={t.tashkeel} options={options} {...props} />;
+}
+
+/** "Ar-Rahman", which everyone knows and which looks different at each level. */
+const PREVIEW_WORD: WordPlace = { surah: 1, ayah: 1, wordIndex: 2 };
+
+export function TashkeelField({ value, onChange }: Props<TashkeelLevel>) {
+  const t = useStrings(sessionStrings);
+  const word = useTextLoad().text?.word(PREVIEW_WORD) ?? "";
   return (
     <View style={styles.field}>
       <Copy kind="label">{t.tashkeel}</Copy>
-      <Segments label={t.tashkeel} options={options} value={value} onChange={onChange} />
+      <TashkeelSegments value={value} onChange={onChange} />
       <View style={styles.preview}>
         <View style={styles.wording}>
           <Copy kind="tag">{t.levels[value].name}</Copy>
@@ -55,9 +54,7 @@ export function TashkeelField({ value, onChange }: Props<TashkeelLevel>) {
             {t.levels[value].detail}
           </Copy>
         </View>
-        <TextGate>
-          <PreviewWord level={value} />
-        </TextGate>
+        <LoneWord word={word} level={value} size={30} testID="tashkeel-preview" />
       </View>
     </View>
   );

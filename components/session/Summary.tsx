@@ -4,12 +4,11 @@ import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/Button";
 import { Notice } from "@/components/Notice";
 import { Page } from "@/components/Page";
-import { LinkRow, RowGroup } from "@/components/Rows";
+import { space } from "@/constants/layout";
 import { commonStrings } from "@/constants/strings/common";
 import { sessionStrings } from "@/constants/strings/session";
 import { setupStrings } from "@/constants/strings/setup";
 import { summaryStrings } from "@/constants/strings/summary";
-import { space } from "@/constants/layout";
 import { goHome } from "@/hooks/navigation";
 import { useSourceName } from "@/hooks/session/useSourceName";
 import { useStrings } from "@/hooks/useStrings";
@@ -45,6 +44,14 @@ export function Summary({
 
   const footer = (
     <View style={styles.actions}>
+      {onward && (
+        <Button
+          kind="sand"
+          label={labelOf(onward)}
+          onPress={() => onStart({ ...onward, wpm })}
+          style={[styles.action, styles.onward]}
+        />
+      )}
       <Button
         kind="sand"
         icon="rotate-ccw"
@@ -61,17 +68,6 @@ export function Summary({
       {!result.recorded && <Notice text={t.tooShort} />}
       <SummaryFigures result={result} />
       {result.recorded && !result.audioLed && <PaceLadder wpm={result.last.wpm} onChoose={setWpm} />}
-      {onward && (
-        <RowGroup>
-          <LinkRow
-            label={labelOf(onward)}
-            aria-label={labelOf(onward)}
-            detail={nameOf(onward.source)}
-            icon="arrow-right"
-            onPress={() => onStart({ ...onward, wpm })}
-          />
-        </RowGroup>
-      )}
       <SavedSince startAt={result.startAt} />
     </Page>
   );
@@ -79,5 +75,7 @@ export function Summary({
 
 const styles = StyleSheet.create({
   actions: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
-  action: { flexGrow: 1, minWidth: "35%", maxWidth: "100%" },
+  action: { flexGrow: 1, minWidth: 110, maxWidth: "100%" },
+  // A row of its own on an upright phone.
+  onward: { flexBasis: 320 },
 });

@@ -1,3 +1,4 @@
+import type { ComponentProps } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Copy } from "@/components/Copy";
@@ -13,7 +14,12 @@ import { useStrings } from "@/hooks/useStrings";
 import type { SessionResult } from "@/types/practice";
 import { ayahsCovered } from "@/utils/session/result";
 
-export function SummaryFigures({ result }: { result: SessionResult }) {
+interface Props {
+  result: SessionResult;
+  moreRows?: ComponentProps<typeof Ledger>["rows"];
+}
+
+export function SummaryFigures({ result, moreRows = [] }: Props) {
   const t = useStrings(summaryStrings);
   const { pace, wpm } = useStrings(sessionStrings);
   const format = useFormat();
@@ -38,6 +44,7 @@ export function SummaryFigures({ result }: { result: SessionResult }) {
           { label: pace, value: result.audioLed ? t.audioLed : wpm(result.wpm) },
           { label: t.ayahsCovered, value: format.number(ayahsCovered(result)), testID: "ayahs-covered" },
           { label: t.wordsSaved, value: format.number(saved.length), testID: "words-saved" },
+          ...moreRows,
         ]}
       />
     </View>

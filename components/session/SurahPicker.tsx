@@ -1,10 +1,10 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Field } from "@/components/Field";
 import { Guidance } from "@/components/Guidance";
-import { PickList, PickWording } from "@/components/PickList";
-import { SurahName } from "@/components/quran/SurahName";
+import { PickList } from "@/components/PickList";
+import { SearchField } from "@/components/reader/SearchField";
+import { SurahRow } from "@/components/reader/SurahRow";
 import { Sheet } from "@/components/Sheet";
 import { GUTTER, space } from "@/constants/layout";
 import { setupStrings } from "@/constants/strings/setup";
@@ -25,28 +25,18 @@ export function SurahPicker({ onPick, onClose }: { onPick: (surah: number) => vo
   return (
     <Sheet title={t.chooseSurah} onClose={onClose} scroll={false}>
       <View style={styles.search}>
-        <Field
-          icon="search"
+        <SearchField
           label={t.findSurah}
-          placeholder={t.findSurah}
           value={typed}
           onChangeText={setTyped}
           onSubmitEditing={() => typed.trim() && surahs.length > 0 && pick(surahs[0])}
-          autoCorrect={false}
-          autoCapitalize="none"
-          enterKeyHint="go"
         />
       </View>
       <PickList
         items={surahs}
         keyOf={({ number }) => String(number)}
-        onPick={pick}
         empty={<Guidance icon="search" title={t.noSurah} detail={t.noSurahDetail} />}
-        renderRow={({ number, nameTranslit, ayahCount }) => (
-          <PickWording title={`${number}. ${nameTranslit}`} detail={t.ayahs(ayahCount)}>
-            <SurahName surah={number} />
-          </PickWording>
-        )}
+        renderRow={(surah) => <SurahRow surah={surah.number} onPress={() => pick(surah)} />}
       />
     </Sheet>
   );

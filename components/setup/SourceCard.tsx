@@ -37,12 +37,12 @@ export function SourceCard({
 
   return (
     <Surface kind="hero" testID="source" style={styles.card}>
-      <Copy kind="eyebrow">{outlook ? opening(formatPlace(outlook.span.first)) : t.pickers.wordSet}</Copy>
+      <Copy kind="eyebrow">{outlook ? opening(formatPlace(outlook.span.first)) : t.wordSet}</Copy>
       <View style={styles.names}>
         <Copy kind="headline" role="heading" aria-level={2} style={styles.name}>
           {nameOf(source)}
         </Copy>
-        {source.type === "surah" && <SurahName surah={source.surah} />}
+        {source.type === "surah" && <SurahName surah={source.surah} size={26} />}
       </View>
       <Copy kind="detail">{t.size(words, format.number(words), format.duration(words * turnMs(wpm)))}</Copy>
       {/* Always a line, so that the sliders below do not move under the finger. */}

@@ -53,5 +53,5 @@ export function SourceChooser({
 
 const styles = StyleSheet.create({
   kinds: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
-  kind: { flexGrow: 1, maxWidth: "100%", paddingHorizontal: space.md },
+  kind: { flexGrow: 1, maxWidth: "100%", paddingHorizontal: space.sm },
 });

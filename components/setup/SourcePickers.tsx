@@ -1,5 +1,7 @@
+import { Copy } from "@/components/Copy";
 import { Guidance } from "@/components/Guidance";
-import { PickList, PickWording } from "@/components/PickList";
+import { PickList, PickRow } from "@/components/PickList";
+import { JuzRow } from "@/components/reader/JuzRow";
 import { LinkRow, RowGroup } from "@/components/Rows";
 import { SurahPicker } from "@/components/session/SurahPicker";
 import { Sheet } from "@/components/Sheet";
@@ -13,7 +15,7 @@ import { useStrings } from "@/hooks/useStrings";
 import { selectBookmarks } from "@/store/bookmarks";
 import { selectSavedWords } from "@/store/savedWords";
 import type { PracticeSource } from "@/types/practice";
-import { JUZ_NUMBERS, juzSpan } from "@/utils/quran/juz";
+import { JUZ_NUMBERS } from "@/utils/quran/juz";
 import { formatNamedPlace } from "@/utils/quran/places";
 
 interface Props {
@@ -27,16 +29,12 @@ function SurahSources({ onPick, onClose }: Props) {
 
 function JuzSources({ onPick, onClose }: Props) {
   const t = useStrings(setupStrings);
-  const nameOf = useSourceName();
   return (
     <Sheet title={t.chooseJuz} onClose={onClose} scroll={false}>
       <PickList
         items={JUZ_NUMBERS}
         keyOf={String}
-        onPick={(juz) => onPick({ type: "juz", juz })}
-        renderRow={(juz) => (
-          <PickWording title={nameOf({ type: "juz", juz })} detail={formatNamedPlace(juzSpan(juz).first)} />
-        )}
+        renderRow={(juz) => <JuzRow juz={juz} onPress={() => onPick({ type: "juz", juz })} />}
       />
     </Sheet>
   );
@@ -53,8 +51,18 @@ function BookmarkSources({ onPick, onClose }: Props) {
         <PickList
           items={newestFirst}
           keyOf={({ id }) => id}
-          onPick={({ surah, ayah }) => onPick({ type: "bookmark", place: { surah, ayah } })}
-          renderRow={(bookmark) => <PickWording title={formatNamedPlace(bookmark)} detail={bookmark.note} />}
+          renderRow={({ surah, ayah, note }) => (
+            <PickRow
+              title={formatNamedPlace({ surah, ayah })}
+              onPress={() => onPick({ type: "bookmark", place: { surah, ayah } })}
+            >
+              {note ? (
+                <Copy kind="detail" tone="quiet">
+                  {note}
+                </Copy>
+              ) : null}
+            </PickRow>
+          )}
         />
       )}
     </Sheet>

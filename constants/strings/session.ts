@@ -33,10 +33,6 @@ const en = {
   adjust: "Pace and tashkeel",
   end: "End",
 
-  noSuchSurah: (surah: number) => `There is no surah ${surah}. The Quran has 114.`,
-  noSuchJuz: (juz: number) => `There is no juz ${juz}. The Quran has 30.`,
-  noSuchAyah: (place: string, surah: string, ayahs: number) =>
-    `There is no ayah ${place}. ${surah} has ${ayahs} ayahs.`,
   outsideSource: (place: string) => `Ayah ${place} is not in the passage that this link names.`,
   wordSetNotGuided: "A word set can be practised only in Word Recognition.",
   unreadable: "This link names no surah, juz or ayah that Mahir can read.",
@@ -77,9 +73,6 @@ const fr: typeof en = {
   adjust: "Rythme et tashkil",
   end: "Terminer",
 
-  noSuchSurah: (surah) => `Il n’y a pas de sourate ${surah}. Le Coran en compte 114.`,
-  noSuchJuz: (juz) => `Il n’y a pas de juz ${juz}. Le Coran en compte 30.`,
-  noSuchAyah: (place, surah, ayahs) => `Il n’y a pas de verset ${place}. ${surah} compte ${ayahs} versets.`,
   outsideSource: (place) => `Le verset ${place} ne fait pas partie du passage désigné par ce lien.`,
   wordSetNotGuided: "Une liste de mots ne se travaille qu’en Reconnaissance des mots.",
   unreadable: "Mahir ne reconnaît ni sourate, ni juz, ni verset dans ce lien.",

@@ -3,7 +3,8 @@ const en = {
   start: "Start",
   continueFrom: (place: string) => `Continue from ${place}`,
   startsAt: (place: string) => `Starts at ${place}`,
-  pickers: { surah: "Surah", juz: "Juz", bookmark: "Bookmark", wordSet: "Word set" },
+  pickers: { surah: "Surah", juz: "Juz", bookmark: "Bookmark", wordSet: "Words" },
+  wordSet: "Word set",
   size: (count: number, words: string, time: string) =>
     `${words} ${count === 1 ? "word" : "words"} · ${time} at this pace`,
   reach: (minutes: number, place: string) => `${minutes} min takes you to about ${place}`,
@@ -23,7 +24,6 @@ const en = {
 
   chooseSurah: "Choose a surah",
   findSurah: "Surah name or number",
-  ayahs: (count: number) => `${count} ayahs`,
   noSurah: "No surah matches",
   noSurahDetail: "Try its number, or its name in Arabic or Latin letters.",
   chooseJuz: "Choose a juz",
@@ -40,7 +40,8 @@ const fr: typeof en = {
   start: "Commencer",
   continueFrom: (place) => `Reprendre à ${place}`,
   startsAt: (place) => `Commence à ${place}`,
-  pickers: { surah: "Sourate", juz: "Juz", bookmark: "Signet", wordSet: "Liste de mots" },
+  pickers: { surah: "Sourate", juz: "Juz", bookmark: "Signet", wordSet: "Mots" },
+  wordSet: "Liste de mots",
   size: (count, words, time) => `${words}\u00a0${count < 2 ? "mot" : "mots"} · ${time} à ce rythme`,
   reach: (minutes, place) => `En ${minutes}\u00a0min, jusque vers ${place}`,
   fits: (minutes) => `Tout tient en ${minutes}\u00a0min`,
@@ -59,7 +60,6 @@ const fr: typeof en = {
 
   chooseSurah: "Choisir une sourate",
   findSurah: "Nom ou numéro de sourate",
-  ayahs: (count) => `${count}\u00a0versets`,
   noSurah: "Aucune sourate ne correspond",
   noSurahDetail: "Essayez son numéro, ou son nom en lettres arabes ou latines.",
   chooseJuz: "Choisir un juz",

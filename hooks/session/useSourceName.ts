@@ -2,12 +2,9 @@ import { sessionStrings } from "@/constants/strings/session";
 import { useFormat } from "@/hooks/useFormat";
 import { useStrings } from "@/hooks/useStrings";
 import type { PracticeSource } from "@/types/practice";
-import type { AyahSpan } from "@/types/quran";
-import { formatNamedPlace, formatPlace, sameAyah } from "@/utils/quran/places";
+import { formatNamedPlace } from "@/utils/quran/places";
 import { surahAt } from "@/utils/quran/surahs";
-
-const spanName = ({ first, last }: AyahSpan) =>
-  formatNamedPlace(first) + (sameAyah(first, last) ? "" : `–${formatPlace(last)}`);
+import { namePassage } from "@/utils/routine/passages";
 
 export function useSourceName() {
   const t = useStrings(sessionStrings);
@@ -21,13 +18,13 @@ export function useSourceName() {
       case "bookmark":
         return formatNamedPlace(source.place);
       case "passage":
-        return spanName(source.span);
+        return namePassage(source.span);
       case "saved":
         return t.savedSet;
       case "common":
         return t.commonSet(format.number(source.size));
       case "warmup":
-        return t.warmUpOf(spanName(source.span));
+        return t.warmUpOf(namePassage(source.span));
     }
   };
 }

@@ -25,8 +25,8 @@ export type RunEvent =
   | { type: "configure"; settings: Partial<RunSettings> }
   /** The reciter has reached this word of the ayah. */
   | { type: "follow"; wordIndex: number }
-  /** The reciter has finished the ayah. */
-  | { type: "finishPass" }
+  /** The reciter has finished the ayah, giving each of its words this long. */
+  | { type: "finishPass"; turnsMs?: readonly number[] }
   /** The recitation cannot play: this pass goes on at the pace, and the next one listens again. */
   | { type: "fallSilent" };
 
@@ -66,7 +66,7 @@ function tick(run: Run, now: number): Run {
 function configure(run: Run, changes: Partial<RunSettings>, at: number): Run {
   const changed = { ...run, settings: { ...run.settings, ...changes } };
   if (changed.settings.listen !== run.settings.listen)
-    return openPass(changed, run.index, at, run.pass.round);
+    return openPass(changed, run.index, at, { round: run.pass.round });
   return changed.settings.wpm === run.settings.wpm ? changed : renewTurn(changed, at);
 }
 
@@ -106,8 +106,11 @@ export function applyEvent(run: Run, event: RunEvent, now: number): Run {
       return configure(run, event.settings, at);
     case "follow":
       return isLed(run) ? followTo(run, ayahStartIndex(run) + event.wordIndex, at) : run;
-    case "finishPass":
-      return isLed(run) ? afterTurn(followTo(run, Infinity, at), at, now) : run;
+    case "finishPass": {
+      if (!isLed(run)) return run;
+      const timed = { ...run, pass: { ...run.pass, turnsMs: event.turnsMs } };
+      return afterTurn(followTo(timed, Infinity, at), at, now);
+    }
     case "fallSilent":
       return isLed(run) ? lightWord({ ...run, pass: { ...run.pass, voice: "pace" } }, run.index, at) : run;
   }

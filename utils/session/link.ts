@@ -7,9 +7,10 @@ import { clamp } from "@/utils/clamp";
 import { formatPlace } from "@/utils/quran/places";
 import { TASHKEEL_LEVELS } from "@/utils/quran/tashkeel";
 import { formatWordPlace, wordCountOf } from "@/utils/quran/words";
+import { spanHolds } from "@/utils/routine/passages";
 
 import { startFromPosition } from "./position";
-import { isTextSource, sourceHolds, startInSurah } from "./sources";
+import { isTextSource, sourceSpan, startInSurah } from "./sources";
 import { formatSource, isLinkProblem, parseSource, placeProblem, type LinkProblem } from "./sourceText";
 
 export type LinkParams = Record<string, string | string[] | undefined>;
@@ -45,7 +46,9 @@ export function parseSourceChoice(
   if (from && isLinkProblem(from)) return from;
   if (!source) return from && startInSurah(from);
   if (!isTextSource(source)) return mode === "guided" ? { cause: "wordSetNotGuided" } : { source };
-  return from && !sourceHolds(source, from) ? { cause: "outsideSource", place: from } : { source, from };
+  return from && !spanHolds(sourceSpan(source), from)
+    ? { cause: "outsideSource", place: from }
+    : { source, from };
 }
 
 /** Numbers are clamped, and what is left out comes from the preferences and the mode's Position. */

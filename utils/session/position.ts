@@ -1,8 +1,9 @@
 import type { Position } from "@/types/learner";
 import type { SessionResult } from "@/types/practice";
 import { isWordPlace } from "@/utils/quran/words";
+import { spanHolds } from "@/utils/routine/passages";
 
-import { isTextSource, sourceHolds, startAfter, startInSurah, startOf, type StartingPoint } from "./sources";
+import { isTextSource, sourceSpan, startAfter, startInSurah, startOf, type StartingPoint } from "./sources";
 import { isLinkProblem, parseSource } from "./sourceText";
 
 /** Where a mode resumes: at its stored Position, or at the Quran's first word. */
@@ -12,7 +13,7 @@ export function startFromPosition(position: Position | undefined): StartingPoint
   const { surah, ayah, wordIndex } = position;
   const from = { surah, ayah, wordIndex };
   const source = parseSource(position.source);
-  const fits = !isLinkProblem(source) && isTextSource(source) && sourceHolds(source, from);
+  const fits = !isLinkProblem(source) && isTextSource(source) && spanHolds(sourceSpan(source), from);
   return fits ? { source, from } : startInSurah(from);
 }
 

@@ -28,6 +28,8 @@ export interface Pass {
   voice: "reciter" | "learner" | "pace";
   /** The ayah's first word, unless the pass picks up in the middle. */
   from: WordPlace;
+  /** The time for each word of the ayah, in place of the pace: the learner gets what the reciter took. */
+  turnsMs?: readonly number[];
 }
 
 /** The state of a session in either mode. */

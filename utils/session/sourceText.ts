@@ -1,6 +1,7 @@
 import { COMMON_WORD_SETS } from "@/constants/wordSets";
 import type { PracticeSource } from "@/types/practice";
 import type { AyahPlace, AyahSpan } from "@/types/quran";
+import type { MissingPlace } from "@/types/search";
 import { isJuzNumber } from "@/utils/quran/juz";
 import { ayahCountIn, formatPlace, isAyahPlace } from "@/utils/quran/places";
 import { isSurahNumber } from "@/utils/quran/surahs";
@@ -8,9 +9,7 @@ import { isSurahNumber } from "@/utils/quran/surahs";
 // A source as links and stored rows write it: "surah:2", "passage:2:1-2:20", "common:300".
 
 export type LinkProblem =
-  | { cause: "noSuchSurah"; surah: number }
-  | { cause: "noSuchAyah"; place: AyahPlace }
-  | { cause: "noSuchJuz"; juz: number }
+  | ({ cause: "missing" } & MissingPlace)
   | { cause: "outsideSource"; place: AyahPlace }
   | { cause: "wordSetNotGuided" }
   | { cause: "unreadable" };
@@ -41,8 +40,8 @@ export const formatSource = (source: PracticeSource): string =>
   source.type === "saved" ? source.type : `${source.type}:${sourceRef(source)}`;
 
 export function placeProblem(place: AyahPlace): LinkProblem | undefined {
-  if (!isSurahNumber(place.surah)) return { cause: "noSuchSurah", surah: place.surah };
-  return isAyahPlace(place) ? undefined : { cause: "noSuchAyah", place };
+  if (!isSurahNumber(place.surah)) return { cause: "missing", kind: "surah" };
+  return isAyahPlace(place) ? undefined : { cause: "missing", kind: "ayah", surah: place.surah };
 }
 
 export function parseSource(text: string): PracticeSource | LinkProblem {
@@ -63,7 +62,7 @@ export function parseSource(text: string): PracticeSource | LinkProblem {
     case "surah:N":
       return placeProblem({ surah: number, ayah: 1 }) ?? { type: "surah", surah: number };
     case "juz:N":
-      return isJuzNumber(number) ? { type: "juz", juz: number } : { cause: "noSuchJuz", juz: number };
+      return isJuzNumber(number) ? { type: "juz", juz: number } : { cause: "missing", kind: "juz" };
     case "bookmark:N:N":
       return placeProblem(first) ?? { type: "bookmark", place: first };
     case "passage:N:N-N:N":

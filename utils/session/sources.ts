@@ -1,8 +1,6 @@
 import type { PracticeSource, TextSource } from "@/types/practice";
-import type { AyahPlace, AyahSpan, WordPlace } from "@/types/quran";
+import type { AyahSpan, WordPlace } from "@/types/quran";
 import { JUZ_COUNT, juzSpan } from "@/utils/quran/juz";
-import { isWholeBetween } from "@/utils/quran/offsets";
-import { toAyahIndex } from "@/utils/quran/places";
 import { SURAH_COUNT, surahSpan } from "@/utils/quran/surahs";
 
 export const isTextSource = (source: PracticeSource): source is TextSource =>
@@ -46,9 +44,4 @@ export function startAfter(source: TextSource): StartingPoint {
   return ayah < surahSpan(surah).last.ayah
     ? startInSurah({ surah, ayah: ayah + 1, wordIndex: 0 })
     : startOf({ type: "surah", surah: (surah % SURAH_COUNT) + 1 });
-}
-
-export function sourceHolds(source: TextSource, place: AyahPlace): boolean {
-  const { first, last } = sourceSpan(source);
-  return isWholeBetween(toAyahIndex(place), toAyahIndex(first), toAyahIndex(last));
 }

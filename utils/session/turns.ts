@@ -12,31 +12,20 @@ const ROUNDING_MS = 1;
 
 export const leadingVoice = ({ listen }: RunSettings): Pass["voice"] => (listen ? "reciter" : "pace");
 
-export const renewTurn = (run: Run, at: number): Run => ({ ...run, deadline: at + turnMs(run.settings.wpm) });
-
-export const lightWord = (run: Run, index: number, at: number): Run => ({
-  ...renewTurn(run, at),
-  index,
-  place: run.track.at(index),
-  lit: true,
-  tally: tallyWord(run.tally, index, run.settings.wpm, isLed(run)),
+export const renewTurn = (run: Run, at: number): Run => ({
+  ...run,
+  deadline: at + (run.pass.turnsMs?.[run.place.wordIndex] ?? turnMs(run.settings.wpm)),
 });
 
-export function openPass(
-  run: Run,
-  index: number,
-  at: number,
-  round = 1,
-  voice = leadingVoice(run.settings),
-): Run {
+export function lightWord(run: Run, index: number, at: number): Run {
+  const tally = tallyWord(run.tally, index, run.settings.wpm, run.pass.voice !== "pace");
+  return renewTurn({ ...run, index, place: run.track.at(index), lit: true, tally }, at);
+}
+
+export function openPass(run: Run, index: number, at: number, given?: Partial<Pass>): Run {
   const from = run.track.at(index);
-  const opened = {
-    ...run,
-    index,
-    place: from,
-    lit: false,
-    pass: { id: run.pass.id + 1, round, voice, from },
-  };
+  const pass = { id: run.pass.id + 1, round: 1, voice: leadingVoice(run.settings), from, ...given };
+  const opened = { ...run, index, place: from, lit: false, pass };
   return isLed(opened) ? opened : lightWord(opened, index, at);
 }
 
@@ -63,10 +52,11 @@ function withAyahRead(run: Run): Run {
 }
 
 function afterPass(run: Run, at: number, now: number): Run {
-  const { pass, settings } = run;
+  const { round, turnsMs } = run.pass;
+  const { yourTurn, repeats } = run.settings;
   const top = ayahStartIndex(run);
-  if (isLed(run) && settings.yourTurn) return openPass(run, top, at, pass.round, "learner");
-  if (pass.round < settings.repeats && !isTimeUp(run, at)) return openPass(run, top, at, pass.round + 1);
+  if (isLed(run) && yourTurn) return openPass(run, top, at, { round, turnsMs, voice: "learner" });
+  if (round < repeats && !isTimeUp(run, at)) return openPass(run, top, at, { round: round + 1 });
   return moveOn(run, at, now);
 }
 

@@ -62,12 +62,14 @@ describe("led by the recitation", () => {
     expect(reading.sessions()).toMatchObject([{ audioLed: true, wordsShown: 4, wpm: 12 }]);
   });
 
-  test("the learner's turn lights the ayah again at the pace", () => {
+  test("the learner's turn lights the ayah again, for as long as the reciter took", () => {
     const reading = guide({ listen: true });
     reading.send({ type: "configure", settings: { yourTurn: true } });
-    reading.send({ type: "finishPass" });
+    reading.send({ type: "finishPass", turnsMs: [500, 700, 1500, 3300] });
     expect(reading.run().pass).toMatchObject({ voice: "learner", from: { ayah: 1, wordIndex: 0 } });
-    wait(4000);
+    wait(5999);
+    expect(reading.word()).toBe("1:1:3");
+    wait(1);
     expect(reading.run().pass).toMatchObject({ voice: "reciter", from: { ayah: 2 } });
   });
 
