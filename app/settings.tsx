@@ -2,7 +2,10 @@ import { BelowFold } from "@/components/BelowFold";
 import { BackupSection } from "@/components/data/BackupSection";
 import { Page } from "@/components/Page";
 import { MeaningSettings } from "@/components/quran/MeaningSettings";
+import { ArabicSizeField } from "@/components/reader/ArabicSizeField";
 import { RecitationSettings } from "@/components/recitation/RecitationSettings";
+import { RoutineSettings } from "@/components/routine/RoutineSettings";
+import { ControlRow, RowGroup } from "@/components/Rows";
 import { Section } from "@/components/Section";
 import { AboutSection } from "@/components/settings/AboutSection";
 import { AppearanceSection } from "@/components/settings/AppearanceSection";
@@ -18,11 +21,17 @@ export default function SettingsRoute() {
       <AppearanceSection />
       <Section title={t.reading}>
         <MeaningSettings />
+        <RowGroup>
+          <ControlRow>
+            <ArabicSizeField />
+          </ControlRow>
+        </RowGroup>
       </Section>
       <BelowFold>
         <Section title={t.sessions}>
           <PracticeDefaults />
         </Section>
+        <RoutineSettings />
         <RecitationSettings />
         <BackupSection />
         <ResetSection />

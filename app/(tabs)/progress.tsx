@@ -5,6 +5,7 @@ import { KhatamSection } from "@/components/progress/KhatamSection";
 import { PaceSection } from "@/components/progress/PaceSection";
 import { StreakHero } from "@/components/progress/StreakHero";
 import { WordsSection } from "@/components/progress/WordsSection";
+import { SelfTimedSection } from "@/components/routine/SelfTimedSection";
 import { TabPage } from "@/components/TabPage";
 import { space } from "@/constants/layout";
 import { commonStrings } from "@/constants/strings/common";
@@ -19,6 +20,7 @@ export default function ProgressTab() {
         <BelowFold>
           <KhatamSection />
           <PaceSection />
+          <SelfTimedSection />
         </BelowFold>
       </View>
     </TabPage>

@@ -5,6 +5,7 @@ import { Copy } from "@/components/Copy";
 import { KhatamComplete } from "@/components/progress/KhatamComplete";
 import { KhatamGrid } from "@/components/progress/KhatamGrid";
 import { Rail } from "@/components/Rail";
+import { KhatamPlanRow } from "@/components/routine/KhatamPlanRow";
 import { ControlRow, LinkRow, RowGroup } from "@/components/Rows";
 import { Section } from "@/components/Section";
 import { space } from "@/constants/layout";
@@ -47,6 +48,7 @@ export function KhatamSection() {
         </ControlRow>
         <LinkRow label={t.bySurah} onPress={openKhatam} />
         {finished > 0 && <LinkRow label={t.finished} value={format.number(finished)} onPress={openKhatam} />}
+        <KhatamPlanRow />
       </RowGroup>
     </Section>
   );

@@ -4,7 +4,7 @@ import { useWindowDimensions } from "react-native";
 import { Button } from "@/components/Button";
 import { Copy } from "@/components/Copy";
 import { LoneWord } from "@/components/quran/LoneWord";
-import { TashkeelField } from "@/components/session/Fields";
+import { TashkeelSegments } from "@/components/session/Fields";
 import { Surface } from "@/components/Surface";
 import { GUTTER } from "@/constants/layout";
 import { reviewStrings } from "@/constants/strings/review";
@@ -28,7 +28,7 @@ export function WordFace({ wordText }: { wordText: string }) {
       <Copy kind="caption" tone="quiet" centered>
         {tashkeel} · {levels[shownLevel].name}
       </Copy>
-      <TashkeelField
+      <TashkeelSegments
         value={level}
         onChange={(next) => {
           setLevel(next);
