@@ -2,12 +2,11 @@ import { StyleSheet, View } from "react-native";
 
 import { Copy } from "@/components/Copy";
 import { PickList, PickRow } from "@/components/PickList";
-import { LoneWord } from "@/components/quran/LoneWord";
-import { GUTTER, radius, space } from "@/constants/layout";
+import { Excerpt } from "@/components/quran/Excerpt";
+import { GUTTER, space } from "@/constants/layout";
 import { lensStrings } from "@/constants/strings/lens";
 import { useQuranText } from "@/hooks/quran/useQuranText";
 import { useFormat } from "@/hooks/useFormat";
-import { usePalette } from "@/hooks/usePalette";
 import { useStrings } from "@/hooks/useStrings";
 import type { WordPlace } from "@/types/quran";
 import { formatNamedPlace } from "@/utils/quran/places";
@@ -17,18 +16,14 @@ import { occurrencesOf } from "@/utils/session/wordForms";
 const NEIGHBOURS = 2;
 
 function Occurrence({ place, onPress }: { place: WordPlace; onPress: () => void }) {
-  const { words } = useQuranText().ayah(place);
-  const lit = { backgroundColor: usePalette().lit, borderRadius: radius.small };
-  const first = Math.max(0, place.wordIndex - NEIGHBOURS);
+  const { wordIndex } = place;
   return (
     <PickRow title={formatNamedPlace(place)} onPress={onPress}>
-      <View style={styles.words}>
-        {words.slice(first, place.wordIndex + NEIGHBOURS + 1).map((word, index) => (
-          <View key={index} style={first + index === place.wordIndex && lit}>
-            <LoneWord word={word} size={20} />
-          </View>
-        ))}
-      </View>
+      <Excerpt
+        place={place}
+        shown={[Math.max(0, wordIndex - NEIGHBOURS), wordIndex + NEIGHBOURS + 1]}
+        marked={[wordIndex, wordIndex + 1]}
+      />
     </PickRow>
   );
 }
@@ -59,5 +54,4 @@ export function Occurrences({ place, onPick }: { place: WordPlace; onPick: (plac
 
 const styles = StyleSheet.create({
   heading: { paddingHorizontal: GUTTER, paddingVertical: space.sm },
-  words: { flexDirection: "row-reverse", flexWrap: "wrap" },
 });

@@ -3,28 +3,23 @@ import { MAX_SAVED_WORDS } from "@/constants/limits";
 import { lensStrings } from "@/constants/strings/lens";
 import { useServices } from "@/contexts/ServicesContext";
 import { useTextLoad } from "@/hooks/quran/useQuranText";
+import { useUnsave } from "@/hooks/review/useUnsave";
 import { useFormat } from "@/hooks/useFormat";
 import { useAppDispatch, useAppSelector } from "@/hooks/useStore";
 import { useStrings } from "@/hooks/useStrings";
 import { useToast } from "@/hooks/useToast";
 import { haptics } from "@/services/haptics";
-import {
-  selectSavedWordAt,
-  selectSavedWordsFull,
-  wordPutBack,
-  wordRemoved,
-  wordSaved,
-} from "@/store/savedWords";
-import type { SavedWord } from "@/types/learner";
+import { selectSavedWordAt, selectSavedWordsFull, wordSaved } from "@/store/savedWords";
 import type { WordPlace } from "@/types/quran";
 
-export function SaveToggle({ place }: { place: WordPlace }) {
+export function SaveToggle({ place, compact }: { place: WordPlace; compact?: boolean }) {
   const t = useStrings(lensStrings);
   const format = useFormat();
   const toast = useToast();
   const { clock } = useServices();
   const { text } = useTextLoad();
   const dispatch = useAppDispatch();
+  const unsave = useUnsave();
   const saved = useAppSelector((state) => selectSavedWordAt(state, place));
   const isFull = useAppSelector(selectSavedWordsFull);
 
@@ -35,14 +30,16 @@ export function SaveToggle({ place }: { place: WordPlace }) {
     dispatch(wordSaved(place, wordText, clock.now()));
   }
 
-  function unsave(word: SavedWord) {
-    dispatch(wordRemoved(word));
-    toast.showUndo(t.removed, () => dispatch(wordPutBack(word)));
-  }
-
   return saved ? (
-    <Button kind="sand" icon="check" label={t.unsave} onPress={() => unsave(saved)} />
+    <Button compact={compact} kind="sand" icon="check" label={t.unsave} onPress={() => unsave(saved)} />
   ) : (
-    <Button icon="star" label={t.save} disabled={!text} onPress={() => text && save(text.word(place))} />
+    <Button
+      compact={compact}
+      kind={compact ? "sand" : "ink"}
+      icon="star"
+      label={t.save}
+      disabled={!text}
+      onPress={() => text && save(text.word(place))}
+    />
   );
 }

@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { BelowFold } from "@/components/BelowFold";
 import { Button } from "@/components/Button";
 import { Page } from "@/components/Page";
 import { MeaningSettings } from "@/components/quran/MeaningSettings";
@@ -74,9 +75,11 @@ export function Setup({ mode, linked }: { mode: PracticeMode; linked?: SourceCho
           )}
         </PracticeDefaults>
       </Section>
-      <Section title={mode === "guided" ? t.underAyah : t.inLens}>
-        <MeaningSettings />
-      </Section>
+      <BelowFold>
+        <Section title={mode === "guided" ? t.underAyah : t.inLens}>
+          <MeaningSettings />
+        </Section>
+      </BelowFold>
     </Page>
   );
 }
