@@ -2,26 +2,31 @@ import type { PropsWithChildren, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { column, space } from "@/constants/layout";
+import { column, GUTTER, space } from "@/constants/layout";
+import { useIsLowWindow } from "@/hooks/useIsLowWindow";
 import { usePalette } from "@/hooks/usePalette";
 
-/** The sand bar that holds a player's controls at the bottom of a screen. */
-export function Dock({ above, children }: PropsWithChildren<{ above?: ReactNode }>) {
-  const { sand, barBorder } = usePalette();
+/** The sand bar of a player's controls. Its status sits above them, or beside them on a phone on its side. */
+export function Dock({ status, children }: PropsWithChildren<{ status?: ReactNode }>) {
+  const { sand, selected } = usePalette();
   const paddingBottom = useSafeAreaInsets().bottom;
+  const isLow = useIsLowWindow();
   return (
-    <View style={[styles.dock, { backgroundColor: sand, borderColor: barBorder, paddingBottom }]}>
-      <View style={styles.content}>
-        {above}
-        <View style={styles.controls}>{children}</View>
+    <View style={[styles.dock, { backgroundColor: sand, borderColor: selected, paddingBottom }]}>
+      <View style={[styles.content, isLow && styles.sideBySide]}>
+        {status ? <View style={isLow ? styles.half : styles.above}>{status}</View> : null}
+        <View style={[styles.controls, isLow && styles.half]}>{children}</View>
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  dock: { borderTopWidth: StyleSheet.hairlineWidth },
-  content: { ...column, paddingHorizontal: space.md },
+  dock: { borderTopWidth: 1 },
+  content: { ...column, paddingHorizontal: GUTTER },
+  sideBySide: { flexDirection: "row", alignItems: "center", gap: space.xl },
+  above: { paddingTop: space.md },
+  half: { flex: 1, paddingVertical: space.sm },
   controls: {
     minHeight: 72,
     flexDirection: "row",

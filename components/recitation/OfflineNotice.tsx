@@ -10,11 +10,11 @@ import { recitationStrings } from "@/constants/strings/recitation";
 import { useStrings } from "@/hooks/useStrings";
 
 /** One line high where it fits, because in a player bar it takes its room from the text. */
-export function OfflineNotice({ onRetry }: { onRetry: () => void }) {
+export function OfflineNotice({ onRetry, flush }: { onRetry: () => void; flush?: boolean }) {
   const t = useStrings(recitationStrings);
   const { tryAgain } = useStrings(commonStrings);
   return (
-    <Surface kind="sand" style={styles.notice}>
+    <Surface kind="sand" style={[styles.notice, flush && styles.flush]}>
       <View style={styles.message}>
         <Icon name="wifi-off" size={18} tone="bronze" />
         <Copy role="alert" aria-live="polite" kind="detail" tone="second" style={styles.text}>
@@ -42,5 +42,6 @@ const styles = StyleSheet.create({
     gap: space.sm,
     paddingLeft: space.xs,
   },
+  flush: { padding: 0 },
   text: { flex: 1 },
 });

@@ -26,7 +26,7 @@ export function RecitationDock({ recitation }: { recitation: Recitation }) {
   if (!place) return null;
 
   return (
-    <Dock above={unavailable && <OfflineNotice onRetry={retry} />}>
+    <Dock status={unavailable && <OfflineNotice onRetry={retry} flush />}>
       <RoundButton
         kind="ink"
         size={52}

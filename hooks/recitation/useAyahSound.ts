@@ -41,10 +41,10 @@ export function useAyahSound(cue: SoundCue | null, playing: boolean, listeners: 
     (state) => gaveUp && cue !== null && !isListed(selectAudioEntries(state), clipOf(cue.place, reciter)),
   );
 
-  const onProgress = useEffectEvent((id: number, point: RecitalPoint) => {
+  const onProgress = useEffectEvent((id: number, point: RecitalPoint, durationMs: number) => {
     reached.current = { id, point };
     if (stalled) setStalled(false);
-    if (id === cue?.id) listeners.onProgress?.(point);
+    if (id === cue?.id) listeners.onProgress?.(point, durationMs);
   });
 
   const onOver = useEffectEvent<Recital["onOver"]>((outcome) => {
@@ -61,7 +61,7 @@ export function useAyahSound(cue: SoundCue | null, playing: boolean, listeners: 
       from: reached.current?.id === cue.id ? reached.current.point : cue.from,
       ahead: ayahsAhead(cue.place, cue.last),
       cachedOnly: gaveUp,
-      onProgress: (point) => onProgress(cue.id, point),
+      onProgress: (point, durationMs) => onProgress(cue.id, point, durationMs),
       onStall: () => setStalled(true),
       onRetry: () => toast.show(t.retrying),
       onOver: (outcome) => onOver(outcome),

@@ -28,7 +28,7 @@ interface Attempt {
   from: number;
   cachedOnly: boolean;
   signal: AbortSignal;
-  onProgress(share: number): void;
+  onProgress(share: number, durationMs: number): void;
   onStall(): void;
 }
 
@@ -73,7 +73,7 @@ function watchSound(parts: PlayerParts, attempt: Attempt, cachedUri: string | un
         heardUpTo = at;
         heardAt = now;
         timeoutMs = AUDIO_TIMEOUT_MS;
-        attempt.onProgress(duration > 0 ? Math.min(1, at / duration) : from);
+        attempt.onProgress(duration > 0 ? Math.min(1, at / duration) : from, duration * 1000);
       } else if (now - heardAt >= STALL_MS) {
         if (sound.isHeld()) settle("held");
         else if (copyArrived) settle("overtaken");

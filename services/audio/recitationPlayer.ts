@@ -21,7 +21,8 @@ export interface Recital {
   ahead: AyahPlace[];
   /** After a failure: what is not cached is unavailable at once, with no wait. */
   cachedOnly: boolean;
-  onProgress(point: RecitalPoint): void;
+  /** The duration is that at normal speed, and 0 while it is unknown. */
+  onProgress(point: RecitalPoint, durationMs: number): void;
   onStall(): void;
   onRetry(): void;
   /** "interrupted": by the system or by another recital. Not called once stopped. */
@@ -36,9 +37,9 @@ async function playPart(parts: PlayerParts, recital: Recital, signal: AbortSigna
   let heard = false;
   let retried = false;
 
-  function onProgress(share: number) {
+  function onProgress(share: number, durationMs: number) {
     from = share;
-    recital.onProgress({ part, share });
+    recital.onProgress({ part, share }, durationMs);
     if (heard) return;
     heard = true;
     parts.cache.touch([clip]);
