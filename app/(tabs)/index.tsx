@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 
+import { BelowFold } from "@/components/BelowFold";
 import { ContinueRow } from "@/components/home/ContinueRow";
 import { Invitation } from "@/components/home/Invitation";
 import { StreakRow } from "@/components/home/StreakRow";
@@ -34,10 +35,12 @@ export default function HomeTab() {
         <ContinueRow />
       </RowGroup>
       <WaysIn />
-      <RowGroup>
-        <RereadRow />
-        <KhatamPlanRow />
-      </RowGroup>
+      <BelowFold>
+        <RowGroup>
+          <RereadRow />
+          <KhatamPlanRow />
+        </RowGroup>
+      </BelowFold>
     </TabPage>
   );
 }

@@ -14,7 +14,7 @@ export function StreakRow() {
   const isFocused = useIsFocused();
   return (
     <View style={styles.row}>
-      <View accessible>
+      <View accessible style={styles.count}>
         <Copy kind="eyebrow" tone="quiet">
           {t.streak}
         </Copy>
@@ -25,7 +25,9 @@ export function StreakRow() {
           {` ${t.dayUnit(current)}`}
         </Copy>
       </View>
-      <WeekDiscs />
+      <View style={styles.week}>
+        <WeekDiscs />
+      </View>
     </View>
   );
 }
@@ -35,9 +37,11 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
-    justifyContent: "space-between",
     gap: space.sm,
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
   },
+  // On one line the count takes the spare room. Wrapped, the week spreads over its own line.
+  count: { flexGrow: 100 },
+  week: { flexGrow: 1 },
 });

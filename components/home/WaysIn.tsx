@@ -1,11 +1,11 @@
 import { type Href, router, useIsFocused } from "expo-router";
 import { type PropsWithChildren, useId } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View, type ViewProps } from "react-native";
 
 import { Copy } from "@/components/Copy";
 import { Icon, type IconName } from "@/components/Icon";
 import { Surface } from "@/components/Surface";
-import { radius, space } from "@/constants/layout";
+import { space } from "@/constants/layout";
 import { commonStrings } from "@/constants/strings/common";
 import { homeStrings } from "@/constants/strings/home";
 import { sessionStrings } from "@/constants/strings/session";
@@ -13,32 +13,28 @@ import { useDueCount } from "@/hooks/review/useDueCount";
 import { useStrings } from "@/hooks/useStrings";
 
 /** Holds the longest word of any label, so that larger text gives a tile a row of its own. */
-const NARROWEST_TILE = 138;
+const NARROWEST_TILE = 160;
 
-interface TileProps {
+interface TileProps extends ViewProps {
   icon: IconName;
   label: string;
-  hint: string;
   href: Href;
 }
 
-function WayTile({ icon, label, hint, href, children }: PropsWithChildren<TileProps>) {
-  const hintId = useId();
-  const minWidth = NARROWEST_TILE * Math.min(2, useWindowDimensions().fontScale);
+function WayTile({ icon, label, href, children, ...view }: PropsWithChildren<TileProps>) {
+  const flexBasis = NARROWEST_TILE * useWindowDimensions().fontScale;
   return (
     <Surface
+      {...view}
+      kind="sand"
       aria-label={label}
-      aria-describedby={hintId}
-      accessibilityHint={hint}
       onPress={() => router.navigate(href)}
-      style={[styles.tile, { minWidth }]}
+      style={[styles.tile, { flexBasis }]}
     >
       <Icon name={icon} size={18} tone="bronze" />
-      <View>
+      <View style={styles.wording}>
         <Copy kind="label">{label}</Copy>
-        <Copy id={hintId} kind="caption" tone="quiet">
-          {children ?? hint}
-        </Copy>
+        {children}
       </View>
     </Surface>
   );
@@ -48,36 +44,34 @@ function ReviewTile() {
   const t = useStrings(homeStrings);
   const count = useDueCount();
   const isFocused = useIsFocused();
+  const id = useId();
   return (
-    <WayTile icon="repeat" label={t.review} hint={`${count} ${t.due(count)}`} href="/review">
-      <Copy kind="caption" tone={count > 0 ? "text" : "quiet"} testID={isFocused ? "due-count" : undefined}>
-        {count}
+    <WayTile
+      icon="repeat"
+      label={t.review}
+      href="/review"
+      aria-describedby={id}
+      accessibilityHint={`${count} ${t.due(count)}`}
+    >
+      <Copy id={id} kind="detail" tone="second">
+        <Copy kind="tag" testID={isFocused ? "due-count" : undefined}>
+          {count}
+        </Copy>
+        {` ${t.due(count)}`}
       </Copy>
-      {` ${t.due(count)}`}
     </WayTile>
   );
 }
 
 export function WaysIn() {
-  const t = useStrings(homeStrings);
   const { modes } = useStrings(sessionStrings);
   const { read } = useStrings(commonStrings);
   return (
     <View style={styles.tiles}>
-      <WayTile
-        icon="eye"
-        label={modes.recognition}
-        hint={t.recognitionHint}
-        href="/session/setup?mode=recognition"
-      />
-      <WayTile
-        icon="align-right"
-        label={modes.guided}
-        hint={t.guidedHint}
-        href="/session/setup?mode=guided"
-      />
+      <WayTile icon="eye" label={modes.recognition} href="/session/setup?mode=recognition" />
+      <WayTile icon="align-right" label={modes.guided} href="/session/setup?mode=guided" />
       <ReviewTile />
-      <WayTile icon="book-open" label={read} hint={t.readHint} href="/read" />
+      <WayTile icon="book-open" label={read} href="/read" />
     </View>
   );
 }
@@ -85,12 +79,15 @@ export function WaysIn() {
 const styles = StyleSheet.create({
   tiles: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
   tile: {
+    flexDirection: "row",
+    alignItems: "center",
     flexGrow: 1,
-    flexBasis: "40%",
-    gap: space.xs,
-    paddingLeft: 14,
-    paddingRight: space.xs,
-    paddingVertical: 10,
-    borderRadius: radius.control,
+    flexShrink: 1,
+    minWidth: "40%",
+    minHeight: 60,
+    paddingLeft: space.md,
+    paddingRight: 2,
+    paddingVertical: space.sm,
   },
+  wording: { flex: 1 },
 });

@@ -16,6 +16,7 @@ import { useStrings } from "@/hooks/useStrings";
 import { useToast } from "@/hooks/useToast";
 import { planChosen } from "@/store/routine";
 import type { KhatamPlan } from "@/types/routine";
+import { percentRead } from "@/utils/coverage";
 import { noonOf } from "@/utils/localDate";
 import { finishingDay, hasDatePassed, portionLeft } from "@/utils/routine/khatamPlan";
 import { namePassage } from "@/utils/routine/passages";
@@ -29,7 +30,7 @@ export function PlanStatus({ plan, onChange }: { plan: KhatamPlan; onChange: () 
   const standing = useKhatamStanding();
   const { ayahs, words } = portionLeft(plan, standing);
   const portion = ayahs.length > 0 && { first: ayahs[0], last: ayahs[ayahs.length - 1] };
-  const percent = Math.floor((100 * standing.wordsReadToday) / (standing.wordsReadToday + words));
+  const percent = percentRead(standing.wordsReadToday, standing.wordsReadToday + words);
   const isPast = hasDatePassed(plan, standing.today);
 
   function stop() {

@@ -20,7 +20,7 @@ export function TappedWords({ places }: { places: readonly WordPlace[] }) {
         {places.map((place) => (
           <View key={formatWordPlace(place)} style={styles.row}>
             <LoneWord word={text.word(place)} size={26} testID="tapped-word" />
-            <SaveToggle place={place} />
+            <SaveToggle compact place={place} />
           </View>
         ))}
       </RowGroup>

@@ -16,10 +16,15 @@ export const ayahOf = ({ surah, ayah }: AyahPlace): AyahPlace => ({ surah, ayah 
 /** After the Quran's last ayah comes its first. */
 export const ayahAfter = (place: AyahPlace): AyahPlace => nextAyah(place) ?? fromAyahIndex(0);
 
-/** Whole ayahs from `first`, across surahs, as near to that many words as can be. At least one ayah. */
-export function passageNear(first: AyahPlace, words: number): AyahSpan {
+/** From `first`, across surahs, to the end of the ayah that holds that many words, or of the Quran. */
+export function passageReaching(first: AyahPlace, words: number): AyahSpan {
   const lastWord = toWordOffset({ ...first, wordIndex: 0 }) + Math.max(1, Math.round(words)) - 1;
-  const longer = { first, last: ayahOf(fromWordOffset(Math.min(lastWord, WORD_COUNT - 1))) };
+  return { first, last: ayahOf(fromWordOffset(Math.min(lastWord, WORD_COUNT - 1))) };
+}
+
+/** Whole ayahs from `first`, at least one, as near to that many words as can be. */
+export function passageNear(first: AyahPlace, words: number): AyahSpan {
+  const longer = passageReaching(first, words);
   const beforeLast = previousAyah(longer.last);
   if (!beforeLast || sameAyah(first, longer.last)) return longer;
   const shorter = { first, last: beforeLast };

@@ -1,15 +1,18 @@
 import type { AyahPlace, AyahSpan, TashkeelLevel } from "@/types/quran";
 import type { DailyPractice, KhatamPlan } from "@/types/routine";
 import { type LocalDate, MINUTE_MS } from "@/utils/localDate";
+import { wordCountIn } from "@/utils/quran/words";
+import { turnMs } from "@/utils/session/pace";
+import { SHORTEST_SESSION_MS } from "@/utils/session/result";
 
 import { type KhatamStanding, portionLeft, takeUnread } from "./khatamPlan";
-import { passageNear, spanHolds } from "./passages";
+import { passageNear, passageReaching, spanHolds } from "./passages";
 import { REVIEW_WORD_MS } from "./steps";
 
 /** Keeps a backlog of due words to about a quarter of the practice. */
 const REVIEWS_PER_MINUTE = 2;
 
-/** A portion only this much too long is taken whole, which spares a second practice for a few ayahs. */
+/** A portion, or the Quran's end, only this much too long is taken whole: it spares a practice of a few ayahs. */
 const PORTION_STRETCH = 1.15;
 
 interface PlannerInput {
@@ -28,14 +31,27 @@ export const wordsThatFit = (minutes: number, wpm: number) => (minutes * wpm) / 
 export const fitsPractice = (portionWords: number, room: number) => portionWords <= room * PORTION_STRETCH;
 
 /** As much of today's portion as fits. Once that is read, what the khatam holds next. */
-function passageOfPlan(plan: KhatamPlan, standing: KhatamStanding, room: number): AyahSpan | undefined {
+function passageOfPlan(
+  plan: KhatamPlan,
+  standing: KhatamStanding,
+  room: number,
+  wpm: number,
+): AyahSpan | undefined {
   const portion = portionLeft(plan, standing);
   const { ayahs } = portion.words > 0 ? portion : takeUnread(standing, room);
   if (ayahs.length === 0) return undefined;
   const nearlyFits = portion.words > room && fitsPractice(portion.words, room);
   const reach = passageNear(ayahs[0], nearlyFits ? portion.words : room);
   const inReach = ayahs.filter((place) => spanHolds(reach, place));
-  return { first: inReach[0], last: inReach[inReach.length - 1] };
+  const last = inReach[inReach.length - 1];
+  // A lone unread ayah could be over too soon to be recorded, and so leave the day out of the streak.
+  const shortest = passageReaching(reach.first, SHORTEST_SESSION_MS / turnMs(wpm) + 1);
+  return spanHolds(shortest, last) ? shortest : { first: reach.first, last };
+}
+
+function passageFrom(first: AyahPlace, room: number): AyahSpan {
+  const rest = passageReaching(first, Infinity);
+  return fitsPractice(wordCountIn(rest), room) ? rest : passageNear(first, room);
 }
 
 /** The due words take their share of the time. The rest is one passage, drilled and then read. */
@@ -45,7 +61,7 @@ export function planPractice(input: PlannerInput): DailyPractice {
   const passageMinutes = dailyMinutes - (wordsToReview * REVIEW_WORD_MS) / MINUTE_MS;
   const room = wordsThatFit(passageMinutes, wpm);
   const passage =
-    (khatam && passageOfPlan(khatam.plan, khatam.standing, room)) ?? passageNear(nextPlace, room);
+    (khatam && passageOfPlan(khatam.plan, khatam.standing, room, wpm)) ?? passageFrom(nextPlace, room);
   return {
     date,
     passage,

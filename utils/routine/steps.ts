@@ -3,6 +3,7 @@ import type { SessionPlan, SessionResult } from "@/types/practice";
 import type { DailyPractice } from "@/types/routine";
 import { MINUTE_MS } from "@/utils/localDate";
 import { toWordOffset, wordCountIn } from "@/utils/quran/words";
+import { SHORTEST_SESSION_MS } from "@/utils/session/result";
 
 /** Reading a due word, a glance at its ayah now and then, and a rating. */
 export const REVIEW_WORD_MS = 8000;
@@ -74,7 +75,7 @@ export function asOneSession(practice: DailyPractice): SessionResult {
   return {
     plan: sessionPlanOf(practice),
     startAt: practice.startAt ?? practice.date,
-    recorded: true,
+    recorded: elapsedMs / 2 >= SHORTEST_SESSION_MS,
     finished: true,
     share: 1,
     place,

@@ -133,6 +133,11 @@ describe("today's passage under a plan", () => {
     expect(passageWith({ finishBy: null, dailyWords: 600 }, read)).toEqual(surahSpan(1));
   });
 
+  test("is long enough to be recorded when only a short ayah is unread", () => {
+    const read = readOn("2027-02-01", ayahsIn({ first: { surah: 1, ayah: 2 }, last: surahSpan(114).last }));
+    expect(passageWith(small, read)).toEqual({ first: OPENING, last: { surah: 1, ayah: 4 } });
+  });
+
   test("goes on from the practice's place when the khatam is complete", () => {
     const read = readOn("2027-02-01", ayahsIn({ first: OPENING, last: surahSpan(114).last }));
     expect(passageWith(small, read, { surah: 36, ayah: 1 }).first).toEqual({ surah: 36, ayah: 1 });
