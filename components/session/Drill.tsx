@@ -3,10 +3,8 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Copy } from "@/components/Copy";
 import { Page } from "@/components/Page";
-import { LoneWord } from "@/components/quran/LoneWord";
 import { COLUMN_WIDTH, GUTTER } from "@/constants/layout";
 import { sessionStrings } from "@/constants/strings/session";
-import { useQuranText } from "@/hooks/quran/useQuranText";
 import { useRun, useSession, type SessionProps } from "@/hooks/session/useSession";
 import { useHotkeys } from "@/hooks/useHotkeys";
 import { useIsLowWindow } from "@/hooks/useIsLowWindow";
@@ -16,18 +14,12 @@ import { loneWordSize } from "@/utils/quran/metrics";
 import { formatNamedPlace } from "@/utils/quran/places";
 
 import { DrillControls } from "./DrillControls";
+import { DrillWord } from "./DrillWord";
 import { SessionClock } from "./SessionClock";
 
 const SIDE_WIDTH = 270;
 /** The word's stage is never wider than this share of the window's height, or it would not fit. */
 const WIDTH_PER_HEIGHT = { beside: 1, stacked: 0.58 };
-
-function DrillWord({ runner, size }: { runner: SessionRunner; size: number }) {
-  const text = useQuranText();
-  const place = useRun(runner, (run) => run.place);
-  const level = useRun(runner, (run) => run.settings.tashkeel);
-  return <LoneWord word={text.word(place)} level={level} size={size} testID="drill-word" />;
-}
 
 function DrillPlace({ runner }: { runner: SessionRunner }) {
   const place = useRun(runner, (run) => formatNamedPlace(run.place));

@@ -25,6 +25,7 @@ const en = {
 
   progress: "Session progress",
   timeLeft: (time: string) => `${time} left`,
+  onceMore: "Once more",
   tapToPause: "Tap the word to pause",
   pause: "Pause",
   resume: "Resume",
@@ -65,6 +66,7 @@ const fr: typeof en = {
 
   progress: "Avancement de la séance",
   timeLeft: (time) => `Encore ${time}`,
+  onceMore: "Encore une fois",
   tapToPause: "Touchez le mot pour faire une pause",
   pause: "Pause",
   resume: "Reprendre",
