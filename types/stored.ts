@@ -20,7 +20,10 @@ export const sealedSchema = z.object({
 });
 
 /** What a backup of any version, past or future, begins with. */
-export const backupHeaderSchema = z.object({ app: z.literal("mahir"), version: versionField });
+export const backupHeaderSchema = z.object({
+  app: z.literal("mahir"),
+  version: z.coerce.number().check(z.minimum(1)),
+});
 
 export const backupBodySchema = z.object({
   savedAt: instantField,

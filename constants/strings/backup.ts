@@ -67,7 +67,7 @@ const en = {
     cutOff: "This backup is cut off or damaged. Send or download it again.",
     foreign: "This file is not a Mahir backup. Choose a file made by “Save a backup”.",
     newer: "This backup comes from a newer version of Mahir. Update the app, then try again.",
-    incomplete: "A part of this backup is missing. Try another copy of it.",
+    incomplete: "A part of this backup is missing or was altered. Try another copy of it.",
     badRow: (table: string, row: string) =>
       `This backup is damaged: entry ${row} of “${table}” is not valid. Try another copy of it.`,
     tooMany: (table: string, limit: string) => `“${table}” in this backup is over the limit of ${limit}.`,
@@ -147,7 +147,7 @@ const fr: typeof en = {
       "Ce fichier n’est pas une sauvegarde de Mahir. Choisissez un fichier créé par «\u00a0Faire une sauvegarde\u00a0».",
     newer:
       "Cette sauvegarde vient d’une version plus récente de Mahir. Mettez l’application à jour, puis réessayez.",
-    incomplete: "Il manque une partie de cette sauvegarde. Essayez une autre copie.",
+    incomplete: "Une partie de cette sauvegarde manque ou a été modifiée. Essayez une autre copie.",
     badRow: (table, row) =>
       `Cette sauvegarde est endommagée\u00a0: l’entrée ${row} de «\u00a0${table}\u00a0» n’est pas valide. Essayez une autre copie.`,
     tooMany: (table, limit) => `Dans cette sauvegarde, «\u00a0${table}\u00a0» dépasse la limite de ${limit}.`,

@@ -3,10 +3,16 @@ import { useRef, useState } from "react";
 import { useLearnerData } from "@/contexts/LearnerDataProvider";
 import { useServices } from "@/contexts/ServicesContext";
 import { backupSaved } from "@/store/lastBackup";
-import { type Backup, encodeBackup, readBackup, type Refusal } from "@/store/persistence/backupFile";
+import {
+  type Backup,
+  encodeBackup,
+  readBackup,
+  type Refusal,
+  withTrueWords,
+} from "@/store/persistence/backupFile";
 import { toLocalDate } from "@/utils/localDate";
 
-export type BackupTask = "save" | "read" | "restore" | "switch" | "delete";
+type BackupTask = "save" | "read" | "restore" | "switch" | "delete";
 
 /** Where the learner stands in saving or restoring. */
 export type BackupStep =
@@ -19,7 +25,7 @@ export type BackupStep =
 
 export function useBackup() {
   const data = useLearnerData();
-  const { storage, clock } = useServices();
+  const { storage, clock, quranText } = useServices();
   const [step, setStep] = useState<BackupStep>({ at: "rest" });
   // A double tap lands before the next render, and a second restore would overwrite the kept data.
   const isWorking = useRef(false);
@@ -49,13 +55,18 @@ export function useBackup() {
     return "cause" in read ? { at: "refused", refusal: read } : { at: "confirmRestore", backup: read };
   }
 
+  async function restoreFrom({ tables }: Backup) {
+    const text = await quranText.load();
+    await data.restore(text ? withTrueWords(tables, text) : tables);
+  }
+
   return {
     step,
     ask: (at: "confirmSwitch" | "confirmDelete") => setStep({ at }),
     cancel: () => setStep({ at: "rest" }),
     save: () => runToEnd("save", handOverBackup),
     chooseFile: () => run("read", readChosenFile),
-    restore: ({ tables }: Backup) => runToEnd("restore", () => data.restore(tables)),
+    restore: (backup: Backup) => runToEnd("restore", () => restoreFrom(backup)),
     switchToKept: () => runToEnd("switch", data.switchToKept),
     deleteKept: () => runToEnd("delete", data.deleteKept),
   };

@@ -2,7 +2,7 @@ import { usePathname } from "expo-router";
 import { useEffect } from "react";
 
 import { useLearnerData } from "@/contexts/LearnerDataProvider";
-import { watchLeaving, watchReturning } from "@/services/appPresence";
+import { isAway, watchLeaving } from "@/services/appPresence";
 
 const IDLE_MS = 10_000;
 
@@ -11,18 +11,19 @@ export function useDailySnapshot() {
   const { snapshot } = useLearnerData();
   const isHome = usePathname() === "/";
   useEffect(() => {
-    let isIdle = false;
-    const take = () => {
-      isIdle = true;
-      // The data itself is safe, and the next idle moment tries again.
-      snapshot(() => isIdle).catch(() => {});
+    let isResting = false;
+    // A failure needs no message: the data itself is safe, and the next idle moment tries again.
+    const take = () => snapshot(() => isResting || isAway()).catch(() => {});
+    const rest = () => {
+      isResting = true;
+      void take();
     };
-    const timer = isHome ? setTimeout(take, IDLE_MS) : undefined;
-    const stops = [watchLeaving(take), watchReturning(() => (isIdle = false))];
+    const timer = isHome ? setTimeout(rest, IDLE_MS) : undefined;
+    const stopWatching = watchLeaving(take);
     return () => {
-      isIdle = false;
+      isResting = false;
       clearTimeout(timer);
-      stops.forEach((stop) => stop());
+      stopWatching();
     };
   }, [isHome, snapshot]);
 }

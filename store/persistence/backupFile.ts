@@ -4,6 +4,7 @@ import { MAX_BACKUP_MEGABYTES } from "@/constants/limits";
 import type { ChosenFile } from "@/services/storage/backupFiles";
 import { toInstant } from "@/store/rows";
 import type { TableName } from "@/store/tables";
+import type { QuranText } from "@/types/quran";
 import { backupBodySchema, backupHeaderSchema } from "@/types/stored";
 import { FORMAT_VERSION, migrateRows } from "./migrations";
 import { parseJson } from "./salvage";
@@ -51,4 +52,15 @@ export async function readBackup(file: ChosenFile): Promise<Backup | Refusal> {
     if (limit && tables[table].length > limit) return { cause: "tooMany", table, limit };
   }
   return { savedAt: body.savedAt, tables };
+}
+
+/** An editor can reorder marks or garble Arabic, so a saved word's text comes from the Quran, not the file. */
+export function withTrueWords(tables: TableRows, text: QuranText): TableRows {
+  const savedWords = tables.savedWords?.map((word) => ({ ...word, wordText: text.word(word) }));
+  const textOf = new Map(savedWords?.map(({ id, wordText }) => [id, wordText]));
+  const reviewEvents = tables.reviewEvents?.map((event) => ({
+    ...event,
+    wordText: textOf.get(event.savedWordId) ?? event.wordText,
+  }));
+  return { ...tables, savedWords, reviewEvents };
 }

@@ -52,3 +52,12 @@ export async function browserRows<Table extends TableName>(page: Page, table: Ta
   const { texts } = await visitDatabase(page, { read: keysOfTable(table, await browserKeys(page)) });
   return rowsInTexts<Table>(texts);
 }
+
+/** In Settings, taps Restore and picks a file that holds this text. */
+export async function chooseBackup(page: Page, text: string) {
+  const chooser = page.waitForEvent("filechooser");
+  await page.getByTestId("backup-restore").click();
+  await (
+    await chooser
+  ).setFiles({ name: "attachment (1).txt", mimeType: "text/plain", buffer: Buffer.from(text) });
+}

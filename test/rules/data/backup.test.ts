@@ -1,8 +1,9 @@
 import { audioEntriesStored } from "@/store/audioCache";
-import { type Backup, encodeBackup, readBackup } from "@/store/persistence/backupFile";
+import { type Backup, encodeBackup, readBackup, withTrueWords } from "@/store/persistence/backupFile";
 import { overviewOfRows, overviewOfState } from "@/store/persistence/overview";
 import { toInstant } from "@/store/rows";
 import { createStandInStorage, fileHolding } from "@/test/standIns/storage";
+import { bundledText } from "@/test/support/bundledText";
 import { launchData, learnerOf, NOW } from "@/test/support/learnerData";
 import { fromAyahIndex } from "@/utils/quran/places";
 
@@ -22,6 +23,12 @@ test.each([
   ],
 ])("a backup %s reads the same", async (_, content) => {
   expect(await read(content)).toEqual({ savedAt: toInstant(NOW), tables: inFile });
+});
+
+test("words whose marks an editor has reordered are restored as the Quran has them", async () => {
+  const { tables } = (await read(text.normalize("NFD"))) as Backup;
+  expect(tables).not.toEqual(inFile);
+  expect(withTrueWords(tables, bundledText)).toEqual(inFile);
 });
 
 const tooManyBookmarks = Array.from({ length: 1001 }, (_, index) => ({

@@ -62,6 +62,8 @@ type Step = keyof typeof ACTIONS | (typeof WHOLESALE)[number] | "wait" | "kill";
 /** A fault strikes before or after its operation takes effect, and may end the app. */
 interface Fault {
   afterOperations: number;
+  /** Strikes sooner if a page is written, a moment that chance alone would seldom hit. */
+  aimsAtPages: boolean;
   takesEffect: boolean;
   kills: boolean;
 }
@@ -74,9 +76,11 @@ const FRESH = rowsOf(createAppStore("en").getState());
 /** One life of the app's storage. Once dead, it does nothing more. */
 function faultyLife(disk: KeyValueStore, faults: Fault[]) {
   const life = { dead: false, spared: false, onWritten: (_key: string) => {} };
-  async function attempt<Result>(operation: () => Promise<Result>) {
+  async function attempt<Result>(operation: () => Promise<Result>, writesPage = false) {
     if (life.dead) throw new Error("The app is dead.");
-    if (life.spared || !faults[0] || faults[0].afterOperations-- > 0) return operation();
+    const next = life.spared ? undefined : faults[0];
+    const strikes = next && (next.afterOperations-- === 0 || (writesPage && next.aimsAtPages));
+    if (!strikes) return operation();
     const { takesEffect, kills } = faults.shift()!;
     life.dead = kills;
     if (takesEffect) await operation();
@@ -89,7 +93,7 @@ function faultyLife(disk: KeyValueStore, faults: Fault[]) {
       attempt(() => {
         life.onWritten(key);
         return disk.set(key, value);
-      }),
+      }, key.includes(".")),
     async remove(keys) {
       for (const key of keys) await attempt(() => disk.remove([key]));
     },
@@ -186,7 +190,12 @@ test(
       { weight: 3, arbitrary: fc.constantFrom<Step>("wait", "wait", "kill") },
       { weight: 1, arbitrary: fc.constantFrom<Step>(...WHOLESALE) },
     );
-    const fault = fc.record({ afterOperations: fc.nat(24), takesEffect: fc.boolean(), kills: fc.boolean() });
+    const fault = fc.record({
+      afterOperations: fc.nat(30),
+      aimsAtPages: fc.boolean(),
+      takesEffect: fc.boolean(),
+      kills: fc.boolean(),
+    });
     const property = fc.asyncProperty(
       fc.nat(STARTS.length - 1),
       fc.array(fc.tuple(step, fc.nat(7)), { minLength: 5, maxLength: 25 }),

@@ -1,0 +1,117 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+
+import { encodeBackup } from "@/store/persistence/backupFile";
+import { createStandInStorage, failing, fileHolding, type StandInStorage } from "@/test/standIns/storage";
+import { learnerOf, NOW } from "@/test/support/learnerData";
+import { pass, renderApp, setAppState } from "@/test/support/renderApp";
+import { rewriteStored, storedRows } from "@/test/support/storedData";
+import { createTestServices } from "@/test/support/testServices";
+
+const here = learnerOf(3);
+const inFile = learnerOf(30);
+
+let storage: StandInStorage;
+beforeEach(() => {
+  storage = createStandInStorage(here);
+});
+
+const open = (link: string) => renderApp(link, createTestServices({ storage }));
+
+async function press(name: string | RegExp) {
+  fireEvent.press(screen.getAllByRole("button", { name }).at(-1)!);
+  await pass();
+}
+
+test("a failed read says so, and Try again opens the link with the data whole", async () => {
+  storage.keyValues.before = failing("get", "sessions");
+  await open("/progress");
+  expect(screen.getByText("Your data could not be read")).toBeOnTheScreen();
+  storage.keyValues.before = undefined;
+  await press("Try again");
+  expect(screen.getByTestId("session-count")).toHaveTextContent(/^9/);
+});
+
+test("a failed write shows as not saved until a retry works", async () => {
+  await open("/settings");
+  storage.keyValues.before = failing("set");
+  fireEvent.press(screen.getByRole("radio", { name: "Dark" }));
+  await pass();
+  expect(screen.getByText("Latest changes not saved")).toBeOnTheScreen();
+  storage.keyValues.before = undefined;
+  await pass(5_000);
+  expect(screen.queryByText("Latest changes not saved")).toBeNull();
+  expect(storedRows(storage, "preferences")).toMatchObject([{ theme: "dark" }]);
+});
+
+test("data of a newer version asks for an update", async () => {
+  rewriteStored(storage, "sessions", () => '{"version":99}');
+  await open("/");
+  expect(screen.getByText("Update Mahir to continue")).toBeOnTheScreen();
+});
+
+test.each([
+  ["while Home stands still", "/", () => pass(10_000)],
+  ["on leaving the app", "/settings", () => setAppState("background")],
+])("the snapshot taken %s is offered when a table is damaged", async (_, link, idle) => {
+  const app = await open(link);
+  expect(storage.snapshots.values.size).toBe(0);
+  await idle();
+  await pass();
+  app.unmount();
+
+  rewriteStored(storage, "savedWords", () => "?");
+  await open("/progress");
+  expect(screen.getByText(/Affected: saved words/)).toBeOnTheScreen();
+  await press("Recover from the snapshot");
+  expect(screen.queryByText(/Affected/)).toBeNull();
+  expect(screen.getByTestId("saved-count")).toHaveTextContent(/^4/);
+});
+
+test("an error while drawing a screen leads back Home", async () => {
+  jest.spyOn(console, "error").mockImplementation(() => {});
+  const services = createTestServices();
+  const broken = jest.spyOn(services.quranText, "getState").mockImplementation(() => {
+    throw new Error("Cannot draw");
+  });
+  await renderApp("/reader/1", services);
+  expect(screen.getByText("Something went wrong")).toBeOnTheScreen();
+  broken.mockRestore();
+  jest.mocked(console.error).mockRestore();
+  await press("Go to Home");
+  expect(screen.getByTestId("streak-count")).toBeOnTheScreen();
+});
+
+test("Save a backup hands over one dated file, and Settings shows its date", async () => {
+  await open("/settings");
+  jest.setSystemTime(NOW);
+  await press(/Save a backup/);
+  const [{ name, text }, ...others] = storage.backupFiles.handedOver;
+  expect([name, JSON.parse(text).tables, others]).toEqual(["mahir-backup-2027-03-10.json", here, []]);
+  expect(screen.getByText("Last backup: 10 March 2027")).toBeOnTheScreen();
+});
+
+test("Restore compares, replaces on confirmation, and can be undone after a relaunch", async () => {
+  storage.backupFiles.chosen = fileHolding(encodeBackup(inFile, NOW));
+  const app = await open("/settings");
+  await press(/^Restore/);
+  expect(screen.getByLabelText("Sessions. Here, 9. Backup, 90.")).toBeOnTheScreen();
+  expect(storedRows(storage, "sessions")).toEqual(here.sessions);
+  await press("Replace my data");
+  expect(screen.getByTestId("backup-restored")).toBeOnTheScreen();
+  expect(storedRows(storage, "reviewEvents")).toEqual(inFile.reviewEvents);
+  app.unmount();
+
+  await open("/settings");
+  await press(/Undo restore/);
+  await press("Undo restore");
+  expect(storedRows(storage, "reviewEvents")).toEqual(here.reviewEvents);
+});
+
+test("a cut-off file is refused with its cause, and changes nothing", async () => {
+  const before = new Map(storage.keyValues.values);
+  storage.backupFiles.chosen = fileHolding(encodeBackup(inFile, NOW).slice(0, 999));
+  await open("/settings");
+  await press(/^Restore/);
+  expect(screen.getByText(/cut off/)).toBeOnTheScreen();
+  expect(storage.keyValues.values).toEqual(before);
+});
