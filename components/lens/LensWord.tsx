@@ -5,12 +5,11 @@ import { Copy } from "@/components/Copy";
 import { AyahMeaning } from "@/components/quran/AyahMeaning";
 import { AyahWords } from "@/components/quran/AyahWords";
 import { LoneWord } from "@/components/quran/LoneWord";
-import { LinkRow, RowGroup } from "@/components/Rows";
+import { ControlRow, LinkRow, RowGroup } from "@/components/Rows";
 import { Surface } from "@/components/Surface";
 import { space } from "@/constants/layout";
 import { lensStrings } from "@/constants/strings/lens";
 import { useQuranText } from "@/hooks/quran/useQuranText";
-import { openReader } from "@/hooks/reader/openReader";
 import { useFormat } from "@/hooks/useFormat";
 import { useIsLowWindow } from "@/hooks/useIsLowWindow";
 import { useStrings } from "@/hooks/useStrings";
@@ -49,20 +48,15 @@ function LensAyah({ place }: { place: WordPlace }) {
 interface Props {
   place: WordPlace;
   onList: () => void;
-  onLeave: () => void;
+  onOpenReader?: () => void;
 }
 
-export function LensWord({ place, onList, onLeave }: Props) {
+export function LensWord({ place, onList, onOpenReader }: Props) {
   const t = useStrings(lensStrings);
   const format = useFormat();
   const text = useQuranText();
   const isLow = useIsLowWindow();
   const times = occurrencesOf(text, place).length;
-
-  function readOn() {
-    onLeave();
-    openReader(place);
-  }
 
   return (
     <View style={styles.lens}>
@@ -79,14 +73,13 @@ export function LensWord({ place, onList, onLeave }: Props) {
       </View>
       <AyahMeaning place={place} />
       <RowGroup>
-        {times > 1 && <LinkRow label={t.occurs(format.number(times))} onPress={onList} />}
-        <LinkRow label={t.openInReader} icon="book-open" onPress={readOn} />
+        {times > 1 ? (
+          <LinkRow label={t.occurs(format.number(times))} detail={t.sameForm} onPress={onList} />
+        ) : (
+          <ControlRow label={t.onlyHere} detail={t.sameForm} />
+        )}
+        {onOpenReader && <LinkRow label={t.openInReader} icon="book-open" onPress={onOpenReader} />}
       </RowGroup>
-      {times === 1 && (
-        <Copy kind="detail" tone="quiet" centered>
-          {t.onlyHere}
-        </Copy>
-      )}
     </View>
   );
 }
@@ -99,5 +92,5 @@ const styles = StyleSheet.create({
   headline: { marginTop: -space.lg },
   context: { gap: space.sm },
   card: { padding: 0, overflow: "hidden" },
-  ayah: { paddingHorizontal: space.md },
+  ayah: { paddingHorizontal: space.md, paddingBottom: space.sm },
 });

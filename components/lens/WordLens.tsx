@@ -1,3 +1,4 @@
+import { usePathname } from "expo-router";
 import { useState } from "react";
 
 import { Button } from "@/components/Button";
@@ -5,6 +6,7 @@ import { TextGate } from "@/components/quran/TextGate";
 import { RecitationButton } from "@/components/recitation/RecitationButton";
 import { Sheet } from "@/components/Sheet";
 import { lensStrings } from "@/constants/strings/lens";
+import { openReader } from "@/hooks/reader/openReader";
 import { useStrings } from "@/hooks/useStrings";
 import type { WordPlace } from "@/types/quran";
 import { formatWordPlace } from "@/utils/quran/words";
@@ -17,6 +19,12 @@ function OpenLens({ place: opened, onClose }: { place: WordPlace; onClose: () =>
   const t = useStrings(lensStrings);
   const [place, setPlace] = useState(opened);
   const [isListing, setIsListing] = useState(false);
+  const isInReaderAlready = usePathname().startsWith("/reader/") && place === opened;
+
+  function readOn() {
+    onClose();
+    openReader(place);
+  }
 
   function moveTo(next: WordPlace) {
     setPlace(next);
@@ -35,7 +43,11 @@ function OpenLens({ place: opened, onClose }: { place: WordPlace; onClose: () =>
         {isListing ? (
           <Occurrences place={place} onPick={moveTo} />
         ) : (
-          <LensWord place={place} onList={() => setIsListing(true)} onLeave={onClose} />
+          <LensWord
+            place={place}
+            onList={() => setIsListing(true)}
+            onOpenReader={isInReaderAlready ? undefined : readOn}
+          />
         )}
       </TextGate>
     </Sheet>

@@ -60,7 +60,7 @@ export function DrillControls({ runner, onToggle, onStep }: Props) {
               <Button
                 compact
                 kind="plain"
-                icon="square"
+                icon="stop-circle"
                 label={t.end}
                 onPress={() => runner.send({ type: "end" })}
                 style={styles.share}

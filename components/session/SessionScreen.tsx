@@ -1,11 +1,12 @@
 import { router, useLocalSearchParams } from "expo-router";
-import { useState, type ComponentType } from "react";
+import { useDeferredValue, useState, type ComponentType } from "react";
 
 import { Button } from "@/components/Button";
 import { Guidance } from "@/components/Guidance";
 import { Page } from "@/components/Page";
 import { TextGate } from "@/components/quran/TextGate";
 import { sessionStrings } from "@/constants/strings/session";
+import { useTextLoad } from "@/hooks/quran/useQuranText";
 import type { SessionProps } from "@/hooks/session/useSession";
 import { useWithWordSet } from "@/hooks/session/useWithWordSet";
 import { useAppStore } from "@/hooks/useStore";
@@ -13,6 +14,7 @@ import { useStrings } from "@/hooks/useStrings";
 import { selectPosition } from "@/store/positions";
 import type { PracticeMode, SessionResult } from "@/types/practice";
 import { parseSessionLink, type LinkParams } from "@/utils/session/link";
+import { isTextSource } from "@/utils/session/sources";
 import { isLinkProblem } from "@/utils/session/sourceText";
 
 import { LinkDeadEnd } from "./LinkDeadEnd";
@@ -23,7 +25,9 @@ interface Props {
   Body: ComponentType<SessionProps>;
 }
 
-function Sitting({ Body, plan: asked, onEnd }: Pick<Props, "Body"> & SessionProps) {
+type SittingProps = Pick<Props, "Body"> & SessionProps;
+
+function Sitting({ Body, plan: asked, onEnd }: SittingProps) {
   const t = useStrings(sessionStrings);
   const plan = useWithWordSet(asked);
   if (plan.wordSet?.length !== 0) return <Body plan={plan} onEnd={onEnd} />;
@@ -32,6 +36,19 @@ function Sitting({ Body, plan: asked, onEnd }: Pick<Props, "Body"> & SessionProp
   return (
     <Page title={t.modes[plan.mode]} footer={<Button label={t.chooseAnother} onPress={chooseAnother} />}>
       <Guidance icon="star" title={t.nothingSaved} detail={t.howToSave} />
+    </Page>
+  );
+}
+
+function SittingWhenReady(props: SittingProps) {
+  const { modes } = useStrings(sessionStrings);
+  const { text } = useTextLoad();
+  // Picking a word set can go through the whole text, so the page answers the tap first.
+  const hasAnswered = useDeferredValue(true, isTextSource(props.plan.source));
+  if (text && hasAnswered) return <Sitting {...props} />;
+  return (
+    <Page title={modes[props.plan.mode]}>
+      <TextGate />
     </Page>
   );
 }
@@ -57,11 +74,7 @@ function Sittings({ mode, Body, params }: Props & { params: LinkParams }) {
       />
     );
   }
-  return (
-    <TextGate>
-      <Sitting Body={Body} plan={plan} onEnd={setResult} />
-    </TextGate>
-  );
+  return <SittingWhenReady Body={Body} plan={plan} onEnd={setResult} />;
 }
 
 /** A practice mode's route: its link, then `Body`, then Summary, which can start the next session. */

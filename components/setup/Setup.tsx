@@ -6,7 +6,7 @@ import { BelowFold } from "@/components/BelowFold";
 import { Button } from "@/components/Button";
 import { Page } from "@/components/Page";
 import { MeaningSettings } from "@/components/quran/MeaningSettings";
-import { ToggleRow } from "@/components/Rows";
+import { RowGroup, ToggleRow } from "@/components/Rows";
 import { Section } from "@/components/Section";
 import { space } from "@/constants/layout";
 import { sessionStrings } from "@/constants/strings/session";
@@ -53,7 +53,11 @@ export function Setup({ mode, linked }: { mode: PracticeMode; linked?: SourceCho
       footer={<Button icon="play" label={t.start} onPress={start} />}
     >
       <View style={styles.source}>
-        <SourceCard choice={choice} resumes={!chosen && position !== undefined} />
+        <SourceCard
+          choice={choice}
+          resumes={!chosen && position !== undefined}
+          listens={mode === "guided" && listens}
+        />
         <SourceChooser mode={mode} onPick={(picked) => setChosen({ source: picked })} />
         {chosen && position && (
           <Button
@@ -66,10 +70,12 @@ export function Setup({ mode, linked }: { mode: PracticeMode; linked?: SourceCho
         )}
       </View>
       <Section title={t.session} note={paceNote}>
-        <PracticeDefaults>
-          {mode === "guided" && (
+        {mode === "guided" && (
+          <RowGroup>
             <ToggleRow label={t.listen} detail={t.listenDetail} value={listens} onChange={setListens} />
-          )}
+          </RowGroup>
+        )}
+        <PracticeDefaults>
           {mode === "recognition" && isTextSource(source) && (
             <ToggleRow label={t.warmUp} detail={t.warmUpDetail} value={warmsUp} onChange={setWarmsUp} />
           )}

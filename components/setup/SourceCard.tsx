@@ -16,14 +16,16 @@ import { outlookOf } from "@/utils/session/outlook";
 import { turnMs } from "@/utils/session/pace";
 import { isTextSource } from "@/utils/session/sources";
 
-/** The chosen source, with how many words it has and how long they take. */
-export function SourceCard({
-  choice: { source, from },
-  resumes,
-}: {
+interface Props {
   choice: SourceChoice;
+  /** It is where the mode last stopped. */
   resumes: boolean;
-}) {
+  /** The recitation will lead, so the pace cannot tell how long it takes. */
+  listens: boolean;
+}
+
+/** The chosen source, with how many words it has and how long they take. */
+export function SourceCard({ choice: { source, from }, resumes, listens }: Props) {
   const t = useStrings(setupStrings);
   const format = useFormat();
   const nameOf = useSourceName();
@@ -34,6 +36,13 @@ export function SourceCard({
   const outlook = isTextSource(source) ? outlookOf(source, from, wpm, minutes) : undefined;
   const words = outlook?.words ?? (source.type === "common" ? source.size : saved);
   const opening = resumes ? t.continueFrom : t.startsAt;
+  const size = t.wordCount(words, format.number(words));
+
+  function forecast() {
+    if (!outlook) return t.shuffled;
+    if (listens) return t.reciterSetsPace;
+    return outlook.endsEarly ? t.fits(minutes) : t.reach(minutes, formatPlace(outlook.span.last));
+  }
 
   return (
     <Surface kind="hero" testID="source" style={styles.card}>
@@ -44,15 +53,9 @@ export function SourceCard({
         </Copy>
         {source.type === "surah" && <SurahName surah={source.surah} size={26} />}
       </View>
-      <Copy kind="detail">{t.size(words, format.number(words), format.duration(words * turnMs(wpm)))}</Copy>
+      <Copy kind="detail">{listens ? size : t.timed(size, format.duration(words * turnMs(wpm)))}</Copy>
       {/* Always a line, so that the sliders below do not move under the finger. */}
-      <Copy kind="detail">
-        {outlook && !outlook.endsEarly
-          ? t.reach(minutes, formatPlace(outlook.span.last))
-          : outlook
-            ? t.fits(minutes)
-            : t.shuffled}
-      </Copy>
+      <Copy kind="detail">{forecast()}</Copy>
     </Surface>
   );
 }

@@ -80,7 +80,7 @@ function WordSetSources({ onPick, onClose }: Props) {
       <RowGroup>
         <LinkRow
           label={nameOf({ type: "saved" })}
-          detail={saved > 0 ? t.savedCount(saved, format.number(saved)) : howToSave}
+          detail={saved > 0 ? t.wordCount(saved, format.number(saved)) : howToSave}
           disabled={saved === 0}
           onPress={() => onPick({ type: "saved" })}
         />

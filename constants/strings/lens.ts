@@ -5,7 +5,7 @@ const en = {
   removed: "Word removed",
   full: (limit: string) =>
     `You have ${limit} saved words, which is the limit. Remove some in Progress first.`,
-  onlyHere: "This form occurs only here.",
+  onlyHere: "Occurs once in the Quran",
   occurs: (times: string) => `Occurs ${times} times in the Quran`,
   sameForm: "With the same letters and marks",
   backToWord: "Back to the word",
@@ -19,7 +19,7 @@ const fr: typeof en = {
   removed: "Mot retiré",
   full: (limit) =>
     `Vous avez atteint la limite de ${limit} mots enregistrés. Retirez-en d’abord dans Progrès.`,
-  onlyHere: "Cette forme n’apparaît qu’ici.",
+  onlyHere: "Apparaît une seule fois dans le Coran",
   occurs: (times) => `Apparaît ${times}\u00a0fois dans le Coran`,
   sameForm: "Avec les mêmes lettres et les mêmes signes",
   backToWord: "Revenir au mot",

@@ -5,8 +5,8 @@ const en = {
   startsAt: (place: string) => `Starts at ${place}`,
   pickers: { surah: "Surah", juz: "Juz", bookmark: "Bookmark", wordSet: "Words" },
   wordSet: "Word set",
-  size: (count: number, words: string, time: string) =>
-    `${words} ${count === 1 ? "word" : "words"} · ${time} at this pace`,
+  timed: (words: string, time: string) => `${words} · ${time} at this pace`,
+  reciterSetsPace: "At the reciter’s pace",
   reach: (minutes: number, place: string) => `${minutes} min takes you to about ${place}`,
   fits: (minutes: number) => `All of it fits in ${minutes} min`,
   shuffled: "In a new order each time",
@@ -31,7 +31,7 @@ const en = {
   noBookmarks: "No bookmarks yet",
   noBookmarksDetail: "In the Reader, long-press an ayah or tap its bookmark icon.",
   chooseWordSet: "Choose a word set",
-  savedCount: (count: number, words: string) => `${words} ${count === 1 ? "word" : "words"}`,
+  wordCount: (count: number, words: string) => `${words} ${count === 1 ? "word" : "words"}`,
   shareOfText: (percent: string) => `About ${percent} of the Quran’s text`,
 };
 
@@ -42,7 +42,8 @@ const fr: typeof en = {
   startsAt: (place) => `Commence à ${place}`,
   pickers: { surah: "Sourate", juz: "Juz", bookmark: "Signet", wordSet: "Mots" },
   wordSet: "Liste de mots",
-  size: (count, words, time) => `${words}\u00a0${count < 2 ? "mot" : "mots"} · ${time} à ce rythme`,
+  timed: (words, time) => `${words} · ${time} à ce rythme`,
+  reciterSetsPace: "Au rythme du récitateur",
   reach: (minutes, place) => `En ${minutes}\u00a0min, jusque vers ${place}`,
   fits: (minutes) => `Tout tient en ${minutes}\u00a0min`,
   shuffled: "Dans un nouvel ordre à chaque fois",
@@ -67,7 +68,7 @@ const fr: typeof en = {
   noBookmarks: "Aucun signet",
   noBookmarksDetail: "En lisant, faites un appui long sur un verset ou touchez son icône de signet.",
   chooseWordSet: "Choisir une liste de mots",
-  savedCount: (count, words) => `${words}\u00a0${count < 2 ? "mot" : "mots"}`,
+  wordCount: (count, words) => `${words}\u00a0${count < 2 ? "mot" : "mots"}`,
   shareOfText: (percent) => `Environ ${percent} du texte du Coran`,
 };
 

@@ -245,7 +245,7 @@ describe("Word Lens", () => {
   test("it counts a word's occurrences and leads to them", async () => {
     const app = await open(DRILL);
     await openLens();
-    await press("Occurs 3 times in the Quran");
+    await press(/^Occurs 3 times/);
     await press("Hud 11:41");
     await press("Open in the Reader");
     expect(app.getPathnameWithParams()).toBe("/reader/11?ayah=41");
