@@ -14,6 +14,8 @@ export interface PassageFinding {
   line: string;
   start: number;
   end: number;
+  /** The query is there as whole words, side by side. */
+  isExact: boolean;
 }
 
 export type Finding = PlaceFinding | PassageFinding;

@@ -8,5 +8,5 @@ export function useSurahSummary(surah: number) {
   const t = useStrings(quranStrings);
   const language = useLanguage();
   const { meaning, ayahCount } = surahAt(surah);
-  return `${meaning[language]} · ${t.ayahs(ayahCount)}`;
+  return `${meaning[language]} · ${t.ayahs(ayahCount).replace(" ", "\u00a0")}`;
 }

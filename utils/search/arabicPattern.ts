@@ -3,8 +3,8 @@ import { plainQuery } from "./typed";
 const MARKS = "\u0640\u064B-\u065F\u0670\u06D6-\u06ED\u08F0-\u08F3\u202F";
 const WORD_END = `(?=[${MARKS}]*(?: |$))`;
 
-/** What the mushaf writes and a learner may leave out: marks, small letters, a lone hamza, silent letters. */
-const UNTYPED = `(?:[${MARKS}ء]|[اويى]\u06DF)*`;
+/** What the mushaf writes and a learner may leave out: marks, small letters, hamza, and silent letters. */
+const UNTYPED = `(?:[${MARKS}ء]|[اويى]\u06DF|ى(?=.\u0655))*`;
 
 const HAMZA = "ءأإؤئ\u0654\u0655";
 // A waw or ya that only carries a dagger alif is written as an alif today.
@@ -22,18 +22,19 @@ const SPELLINGS: Partial<Record<string, string>> = {
   ؤ: `[${HAMZA}]`,
   ئ: `[${HAMZA}]`,
   و: WAW,
-  ي: YA,
+  // A few words that end in a dotless ya today end in an alif there.
+  ي: `(?:${YA}|ا(?<=(?:[ء\u0654صغ]|ل\u064Eد|ت\u06E1ر)\u064Eا)${WORD_END})`,
   ه: "[هة]",
   ة: `(?:ة|(?<=\u064E)ت(?=[\u064E-\u0650])${WORD_END})`,
   س: "(?:س|ص\u06DC)",
   ن: "[ن\u06E8]",
   لل: `ل(?:${UNTYPED}ل|\u0651)`,
   وا: `${WAW}(?:${UNTYPED}${ALIF}|(?<=[ء\u064F]و)${WORD_END})`,
-  أي: `(?:[اٱ${HAMZA}]${UNTYPED}${YA}|ء\u064Eا${WORD_END})`,
-  قصي: `ق${UNTYPED}ص${UNTYPED}(?:${YA}|ا${WORD_END})`,
+  يي: `${YA}(?:${UNTYPED}${YA}|(?<=ح\u06E1ى))`,
+  اسأل: `(?:[أٱ]${UNTYPED})?س${UNTYPED}[أ\u0654]${UNTYPED}ل`,
   " ": "[ \u00A0]?",
 };
-const SPELLING = /قصي|لل|وا|أي|./g;
+const SPELLING = /اسأل|لل|وا(?!سأل)|يي|./g;
 
 /** Letters that keyboards, Persian and Urdu ones among them, offer in more than one shape. */
 const SHAPES: Partial<Record<string, string>> = {

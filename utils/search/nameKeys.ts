@@ -14,7 +14,7 @@ const SOUNDS: [RegExp, string][] = [
   [/(.{3})e$/, "$1"],
   [/e/g, "a"],
   [/(.)\1+/g, "$1"],
-  [/(.{2}a)h$/, "$1"],
+  [/(.{3}a)h$/, "$1"],
 ];
 
 const ARABIC_SHAPES: [RegExp, string][] = [
@@ -26,6 +26,8 @@ const ARABIC_SHAPES: [RegExp, string][] = [
 ];
 
 const LATIN_ARTICLE = /^\W*(?:[aeu]?l|[aeu](?:[dnrstz]|[cdst]h)|the|la|les?)[-‐–\s'’]+/;
+
+const VOWELS = /[aiu]+/g;
 
 const rewrite = (text: string, rules: [RegExp, string][]) =>
   rules.reduce((key, [from, to]) => key.replace(from, to), text);
@@ -40,11 +42,7 @@ export function nameKeys(name: string): string[] {
 }
 
 /** Vowels are what spellings disagree on most; then th, dh and their Urdu sounds s and z. */
-const consonantsOf = (key: string) =>
-  key
-    .replace(/[aiu]+/g, "-")
-    .replace(/z/g, "d")
-    .replace(/s/g, "t");
+const consonantsOf = (key: string) => key.replace(VOWELS, "-").replace(/z/g, "d").replace(/s/g, "t");
 
 /** One letter wrong, missing, added, or swapped with the next. */
 function isOneSlipApart(a: string, b: string): boolean {
@@ -58,3 +56,6 @@ function isOneSlipApart(a: string, b: string): boolean {
 export const soundsAlike = (a: string, b: string) => a.length > 2 && consonantsOf(a) === consonantsOf(b);
 
 export const looksMistyped = (a: string, b: string) => a.length > 3 && isOneSlipApart(a, b);
+
+export const differsByAVowel = (a: string, b: string) =>
+  looksMistyped(a, b) && a.replace(VOWELS, "") === b.replace(VOWELS, "");

@@ -64,7 +64,7 @@ export function findPassages(typed: string, text: QuranText, language: Language)
   const apart: PassageFinding[] = [];
 
   for (const ayah of text.ayahs) {
-    const line = source === "ar" ? ayah.words.join(" ") : ayah.translation[source];
+    const line = source === "ar" ? text.ayah(ayah).textFull : ayah.translation[source];
     const together = bestMatch(line, phrase, script);
     const hasEach =
       !together && words.length > 1 && separately.every((word) => bestMatch(line, word, script));
@@ -72,7 +72,15 @@ export function findPassages(typed: string, text: QuranText, language: Language)
     if (!match) continue;
     const place = { surah: ayah.surah, ayah: ayah.ayah };
     const group = hasEach ? apart : match.whole ? whole : partial;
-    group.push({ kind: "passage", place, source, line, start: match.start, end: match.end });
+    group.push({
+      kind: "passage",
+      place,
+      source,
+      line,
+      start: match.start,
+      end: match.end,
+      isExact: group === whole,
+    });
   }
   return [...whole, ...partial, ...apart];
 }

@@ -3,15 +3,16 @@ import type { Findings, PlaceFinding } from "@/types/search";
 import { isJuzNumber, JUZ_NUMBERS, juzOf, juzSpan } from "@/utils/quran/juz";
 import { isAyahPlace } from "@/utils/quran/places";
 import { isSurahNumber, surahAt, SURAHS } from "@/utils/quran/surahs";
-import { surahsNamed, surahsNamedLike } from "./surahNames";
+import { surahsNamed, type Leniency } from "./surahNames";
 import { plainQuery } from "./typed";
 
 type Places = Findings<PlaceFinding>;
 
 const JUZ_WORD = /^(?:d?j(?:u|o|ou|oo)z+[ae]?|(?:si)?parah?|(?:ال)?جزء?)$/;
 const SURAH_WORD = /^(?:s(?:u|ou|oo)ra(?:h|t|te|tul?)?|chapter|chapitre|سور[ةه])$/;
-/** Words around the numbers of a reference, as in "Q2:255" or "sourate 2, verset 255". */
-const REFERENCE_WORD = /^(?:[qsv]|no?|[qk]ur'?an|[ck]oran|aa?ya[ht]?|verset?s?|(?:ال)?[اآ]ي[ةه]|رقم)$/;
+/** Words around the numbers of a reference, as in "Q2:255", "30th juz" or "sourate 2, verset 255". */
+const REFERENCE_WORD =
+  /^(?:[qsv]|no?|st|[nr]d|th|e|er|eme|[qk]ur'?an|[ck]oran|aa?ya[ht]?|verset?s?|(?:ال)?[اآ]ي[ةه]|رقم)$/;
 const THRONE_VERSE = /^(?:aa?ya\w* )?(?:[aeu]l ?)?k(?:u|o|ou|oo)rs+(?:i|ee|y|iy)$|^(?:[اآ]ي[ةه] )?الكرسي$/;
 
 /** In chat spelling a digit inside a word is a letter: "ra7man", "ma3un". */
@@ -48,8 +49,8 @@ function juzNumbered(juz: number): Places {
   return isJuzNumber(juz) ? { found: [juzFinding(juz)] } : { found: [], missing: { kind: "juz" } };
 }
 
-/** The surahs, juz or ayah that a query names. With `guess`, a misspelt name counts too. */
-export function findPlaces(typed: string, { guess }: { guess: boolean }): Places {
+/** The surahs, juz or ayah that a query names. */
+export function findPlaces(typed: string, leniency: Leniency): Places {
   const { numbers, name, numberComesFirst, saysJuz, saysSurah } = readQuery(typed);
   const [first, second] = numbers;
   if (THRONE_VERSE.test(name)) return { found: [ayahFinding({ surah: 2, ayah: 255 })] };
@@ -62,8 +63,7 @@ export function findPlaces(typed: string, { guess }: { guess: boolean }): Places
     return { found: [surahFinding(first), ...(saysSurah ? [] : juzNumbered(first).found)] };
   }
 
-  const named = surahsNamed(name);
-  const surahs = named.length === 0 && guess ? surahsNamedLike(name) : named;
+  const surahs = surahsNamed(name, leniency);
   // A juz goes by the name of the surah that opens it: "juz amma".
   if (saysJuz) return { found: surahs.slice(0, 1).map((surah) => juzFinding(juzOf({ surah, ayah: 1 }))) };
   if (numbers.length === 0) return { found: surahs.map(surahFinding) };
@@ -75,7 +75,7 @@ export function findPlaces(typed: string, { guess }: { guess: boolean }): Places
 /** For a surah picker: the surahs that a query names, the best first, or all of them while it is empty. */
 export function matchSurahs(typed: string): readonly Surah[] {
   if (!typed.trim()) return SURAHS;
-  const { found, missing } = findPlaces(typed, { guess: true });
+  const { found, missing } = findPlaces(typed, "guess");
   if (missing?.kind === "ayah") return [surahAt(missing.surah)];
   return found.filter(({ kind }) => kind !== "juz").map(({ place }) => surahAt(place.surah));
 }

@@ -6,7 +6,8 @@ import { findPlaces } from "./places";
 /** Places first, then ayahs that hold the words. Places need no text, so they are found before it has loaded. */
 export function searchQuran(typed: string, text: QuranText | undefined, language: Language): Findings {
   const passages = text ? findPassages(typed, text, language) : [];
-  // "fire" is a word of the translation, and not a slip for Al-Fil.
-  const places = findPlaces(typed, { guess: passages.length === 0 });
+  // A word of the text is taken at its word: "fire" is no slip for Al-Fil, nor "Allah" the start of Al-Lahab.
+  const leniency = passages.length === 0 ? "guess" : passages[0].isExact ? "whole" : "start";
+  const places = findPlaces(typed, leniency);
   return { ...places, found: [...places.found, ...passages] };
 }

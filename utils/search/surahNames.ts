@@ -1,6 +1,6 @@
 import { SURAH_ALIASES } from "@/constants/surahAliases";
 import { SURAHS } from "@/utils/quran/surahs";
-import { looksMistyped, nameKeys, soundsAlike } from "./nameKeys";
+import { differsByAVowel, looksMistyped, nameKeys, soundsAlike } from "./nameKeys";
 import { latinWords, plainQuery } from "./typed";
 
 const spaced = (text: string) => ` ${latinWords(plainQuery(text)).join(" ")}`;
@@ -19,36 +19,39 @@ const ENTRIES = SURAHS.map(({ number, nameAr, nameTranslit, meaning }) => ({
 
 type Test = (entry: (typeof ENTRIES)[number]) => boolean;
 
+/** What counts as a name: only all of it, also its start, or failing those a guess at a misspelling. */
+export type Leniency = "whole" | "start" | "guess";
+
 /** The surahs that pass the first test, then those that pass the second, and so on. */
 const ranked = (tests: Test[]) => [
   ...new Set(tests.flatMap((test) => ENTRIES.filter(test).map((entry) => entry.number))),
 ];
 
-function comparing(name: string) {
+/** The numbers of the surahs that have this name or meaning, the best first. */
+export function surahsNamed(name: string, leniency: Leniency): number[] {
   const typedKeys = nameKeys(name).filter(Boolean);
-  return (keys: string[], agree: (typed: string, key: string) => boolean) =>
-    typedKeys.some((typed) => keys.some((key) => agree(typed, key)));
-}
-
-/** The numbers of the surahs whose name or meaning is, or begins with, what was typed. The best come first. */
-export function surahsNamed(name: string): number[] {
-  const any = comparing(name);
   const phrase = spaced(name);
-  return ranked([
-    ({ keys }) => any(keys, (typed, key) => key === typed),
-    ({ aliases }) => any(aliases, (typed, key) => key === typed),
-    ({ meanings }) => phrase.length > 3 && meanings.some((meaning) => meaning.endsWith(phrase)),
-    ({ keys, aliases }) => any([...keys, ...aliases], (typed, key) => key.startsWith(typed)),
-    ({ meanings }) => phrase.length > 3 && meanings.some((meaning) => meaning.includes(phrase)),
-  ]);
-}
+  const anyName =
+    (agree: (typed: string, key: string) => boolean): Test =>
+    ({ keys, aliases }) =>
+      typedKeys.some((typed) => [...keys, ...aliases].some((key) => agree(typed, key)));
+  const anyMeaning =
+    (holds: (meaning: string) => boolean): Test =>
+    ({ meanings }) =>
+      phrase.length > 3 && meanings.some(holds);
 
-/** Guesses, for a name that no surah has: other vowels, or a slip of the finger. */
-export function surahsNamedLike(name: string): number[] {
-  const any = comparing(name);
-  return ranked([
-    ({ keys, aliases }) => any([...keys, ...aliases], (a, b) => soundsAlike(a, b) && looksMistyped(a, b)),
-    ({ keys, aliases }) => any([...keys, ...aliases], soundsAlike),
-    ({ keys, aliases }) => any([...keys, ...aliases], looksMistyped),
+  const whole: Test[] = [
+    ({ keys }) => typedKeys.some((typed) => keys.includes(typed)),
+    anyName((typed, key) => key === typed),
+    anyMeaning((meaning) => meaning.endsWith(phrase)),
+  ];
+  if (leniency === "whole") return ranked(whole);
+
+  const started = ranked([
+    ...whole,
+    anyName((typed, key) => key.startsWith(typed)),
+    anyMeaning((meaning) => meaning.includes(phrase)),
   ]);
+  if (leniency === "start" || started.length > 0) return started;
+  return ranked([differsByAVowel, soundsAlike, looksMistyped].map(anyName));
 }
