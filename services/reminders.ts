@@ -52,9 +52,14 @@ async function replaceAll(times: number[], { title, body, channelName }: Reminde
 export function createReminders(): Reminders | null {
   if (Platform.OS === "web") return null;
 
-  // Two changes that overlapped would leave both sets of reminders pending.
-  let lastChange = Promise.resolve();
-  const inTurn = (change: () => Promise<void>) => (lastChange = lastChange.then(change, change));
+  let queue = Promise.resolve();
+  let changesAsked = 0;
+  /** Two changes that overlapped would leave both sets pending. Of those waiting, only the last one runs. */
+  function inTurn(change: () => Promise<void>) {
+    const turn = ++changesAsked;
+    const run = () => (turn === changesAsked ? change() : undefined);
+    return (queue = queue.then(run, run));
+  }
 
   return {
     isPermitted: async () => (await (await library()).getPermissionsAsync()).granted,

@@ -1,7 +1,7 @@
 import { useState } from "react";
 
 import { Button } from "@/components/Button";
-import { Chips, Segments } from "@/components/Choices";
+import { Segments } from "@/components/Choices";
 import { Notice } from "@/components/Notice";
 import { Page } from "@/components/Page";
 import { DateRow } from "@/components/routine/DateRow";
@@ -63,7 +63,7 @@ export function PlanForm({ current, onSave, onBack }: Props) {
       {kind === "byDate" ? (
         <RowGroup>
           <ControlRow label={t.finishIn}>
-            <Chips
+            <Segments
               label={t.finishIn}
               options={USUAL_DAYS.map((days) => ({ value: lastOf(days), label: t.spans[days] }))}
               value={finishBy}
@@ -81,7 +81,7 @@ export function PlanForm({ current, onSave, onBack }: Props) {
       ) : (
         <RowGroup>
           <ControlRow label={t.eachDay}>
-            <Chips
+            <Segments
               label={t.eachDay}
               options={USUAL_AMOUNTS.map((value) => ({ value, label: t.amounts[value] }))}
               value={dailyWords}

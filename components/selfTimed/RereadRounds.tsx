@@ -21,7 +21,8 @@ import { TimedReading } from "./TimedReading";
 export function RereadRounds({ passage, onLeave }: { passage: AyahSpan; onLeave: () => void }) {
   const t = useStrings(selfTimedStrings);
   const { done } = useStrings(commonStrings);
-  const { isReading, setIsReading, isOver, times, doubt, tapped, toggleWord, finish } = useRereading();
+  const { isReading, setIsReading, isOver, times, doubt, tapped, toggleWord, finish, isDoubleTap } =
+    useRereading();
   const round = times.length + 1;
 
   if (isReading) {
@@ -37,11 +38,13 @@ export function RereadRounds({ passage, onLeave }: { passage: AyahSpan; onLeave:
     );
   }
 
-  const footer = isOver ? (
-    <Button label={done} onPress={goBack} />
-  ) : (
-    <Button label={t.beginRound(round)} onPress={() => setIsReading(true)} />
-  );
+  function goOn() {
+    if (isDoubleTap()) return;
+    if (isOver) goBack();
+    else setIsReading(true);
+  }
+
+  const footer = <Button label={isOver ? done : t.beginRound(round)} onPress={goOn} />;
   // Before the first reading is timed, hearing or seeing the passage would flatter it.
   const isBetween = round > 1 && !isOver;
 

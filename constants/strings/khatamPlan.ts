@@ -29,8 +29,8 @@ const en = {
   readSoFar: "Read so far",
   stillToRead: "Still to read",
   finishingOn: "Finishing on",
-  spread: "A missed day is spread over the days that remain. Whatever you read in the app counts.",
-  moves: "A missed day only moves the finishing date. Whatever you read in the app counts.",
+  spread: "A missed day is spread over the days that remain. Guided Reading and the Reader both count.",
+  moves: "A missed day only moves the finishing date. Guided Reading and the Reader both count.",
   passed:
     "The finishing date has passed, so the plan goes on at its first daily amount. Choose a new date if you like.",
   readPortion: "Read today’s portion",
@@ -70,9 +70,9 @@ const fr: typeof en = {
   stillToRead: "Reste à lire",
   finishingOn: "Fin prévue le",
   spread:
-    "Un jour manqué se répartit sur les jours restants. Tout ce que vous lisez dans l’application compte.",
+    "Un jour manqué se répartit sur les jours restants. La Lecture guidée et l’onglet Lire comptent tous deux.",
   moves:
-    "Un jour manqué ne fait que décaler la date de fin. Tout ce que vous lisez dans l’application compte.",
+    "Un jour manqué ne fait que décaler la date de fin. La Lecture guidée et l’onglet Lire comptent tous deux.",
   passed:
     "La date de fin est passée\u00a0: le plan reprend sa quantité de départ. Vous pouvez choisir une nouvelle date.",
   readPortion: "Lire la portion du jour",

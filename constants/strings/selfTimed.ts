@@ -14,7 +14,8 @@ const en = {
   findPace: "Find my pace",
   skip: "Skip",
   paceHeadline: "Read three ayahs aloud",
-  paceDetail: "Take your own time, and tap when you reach the end. Nothing is recorded but the time.",
+  paceDetail:
+    "Take your own time, and tap when you reach the end. Mahir then suggests a pace to practise at. It does not listen.",
   yourRate: "words a minute",
   suggestion: (pace: string) => `We suggest ${pace}`,
   reciters: "Reciters read 30 to 71 words a minute. You can change your pace at any time.",
@@ -60,7 +61,8 @@ const fr: typeof en = {
   findPace: "Trouver mon rythme",
   skip: "Passer",
   paceHeadline: "Lisez trois versets à voix haute",
-  paceDetail: "Prenez votre temps et touchez le bouton à la fin. Seule la durée est retenue.",
+  paceDetail:
+    "Prenez votre temps et touchez le bouton à la fin. Mahir vous proposera un rythme, sans vous écouter.",
   yourRate: "mots par minute",
   suggestion: (pace) => `Nous suggérons ${pace}`,
   reciters: "Les récitateurs lisent 30 à 71 mots par minute. Vous pouvez changer de rythme à tout moment.",

@@ -16,7 +16,7 @@ const en = {
     guided: "The same passage, whole, with each word lit in turn",
   },
   stepOf: (step: number, steps: number) => `Step ${step} of ${steps}`,
-  stepTitle: (name: string, step: number, steps: number) => `${name} · ${step} of ${steps}`,
+  stepTitle: (name: string, step: number, steps: number) => `Step ${step}/${steps} · ${name}`,
   wordsReviewed: "Words reviewed",
 };
 
@@ -38,7 +38,7 @@ const fr: typeof en = {
     guided: "Le même passage en entier, chaque mot éclairé à son tour",
   },
   stepOf: (step, steps) => `Étape ${step} sur ${steps}`,
-  stepTitle: (name, step, steps) => `${name} · ${step} sur ${steps}`,
+  stepTitle: (name, step, steps) => `Étape ${step}/${steps} · ${name}`,
   wordsReviewed: "Mots révisés",
 };
 

@@ -1,6 +1,7 @@
 import { useState } from "react";
 
 import { REREAD_ROUNDS } from "@/constants/routine";
+import { useServices } from "@/contexts/ServicesContext";
 import { useAppDispatch } from "@/hooks/useStore";
 import { firstReadingTimed } from "@/store/readingWeeks";
 import { routineChanged } from "@/store/routine";
@@ -12,19 +13,24 @@ import type { TimeDoubt, TimedPassage } from "@/utils/routine/selfTimed";
 
 import { useKeepReading } from "./useKeepReading";
 
+const SECOND_TAP_MS = 400;
+
 /** Three readings of one passage, the first already under way. Each is stored as it ends. */
 export function useRereading() {
+  const { clock } = useServices();
   const dispatch = useAppDispatch();
   const keep = useKeepReading();
   const [isReading, setIsReading] = useState(true);
   const [times, setTimes] = useState<number[]>([]);
   const [doubt, setDoubt] = useState<TimeDoubt>();
   const [tapped, setTapped] = useState<WordPlace[]>([]);
+  const [finishedAt, setFinishedAt] = useState(-Infinity);
 
   function finish(reading: TimedPassage) {
     const { passage, startedAt, ms } = reading;
     const refusal = keep(reading);
     setIsReading(false);
+    setFinishedAt(clock.monotonic());
     setDoubt(refusal);
     if (refusal) return;
     setTimes([...times, ms]);
@@ -49,5 +55,7 @@ export function useRereading() {
     tapped,
     toggleWord,
     finish,
+    /** The next button takes the place of the one that ends a reading, so a double tap would press both. */
+    isDoubleTap: () => clock.monotonic() - finishedAt < SECOND_TAP_MS,
   };
 }

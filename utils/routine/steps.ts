@@ -45,7 +45,10 @@ export function practiceMsLeft(practice: DailyPractice): number {
 export function advancePractice(practice: DailyPractice, report: StepReport): DailyPractice {
   const { startAt, wordsShown, finished } = report;
   const elapsedMs = Math.round(report.elapsedMs);
-  const earlier = practice.counted?.startAt === startAt ? practice.counted : { wordsShown: 0, elapsedMs: 0 };
+  const { counted } = practice;
+  // A resumed step opens on the word at which it was left, which counts once.
+  const overlap = { wordsShown: counted?.wordsShown ? 1 : 0, elapsedMs: 0 };
+  const earlier = counted?.startAt === startAt ? counted : overlap;
   const nextStep = report.step === "drill" ? "guided" : "done";
   return {
     ...practice,
