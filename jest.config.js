@@ -8,6 +8,7 @@ const esmPackages = [
   "@shopify/flash-list",
   "@reduxjs",
   "immer",
+  "quran-meta",
   "react-redux",
 ];
 

@@ -5,6 +5,7 @@ import { useEffect } from "react";
 import { CrashScreen } from "@/components/data/CrashScreen";
 import { StorageGate } from "@/components/data/StorageGate";
 import { KeyboardTracking } from "@/components/Keyboard";
+import { ReminderKeeper } from "@/components/routine/ReminderKeeper";
 import { ToastHost } from "@/components/ToastHost";
 import { AppearanceProvider } from "@/contexts/AppearanceProvider";
 import { LearnerDataProvider } from "@/contexts/LearnerDataProvider";
@@ -18,6 +19,9 @@ import { usePalette } from "@/hooks/usePalette";
 export const unstable_settings = { screenErrorBoundary: CrashScreen };
 export const ErrorBoundary = CrashScreen;
 
+/** A slide would use up the first word's turn. */
+const AT_ONCE = { animation: "none" } as const;
+
 function Screens() {
   const backgroundColor = usePalette().page;
   const { quranText } = useServices();
@@ -27,8 +31,13 @@ function Screens() {
   }, [quranText]);
   return (
     <RecitationProvider>
-      <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor } }} />
+      <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor } }}>
+        <Stack.Screen name="(tabs)" />
+        <Stack.Screen name="session/recognition" options={AT_ONCE} />
+        <Stack.Screen name="session/guided" options={AT_ONCE} />
+      </Stack>
       <ToastHost />
+      <ReminderKeeper />
     </RecitationProvider>
   );
 }

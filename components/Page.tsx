@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { column, space, TOUCH_TARGET } from "@/constants/layout";
 import { commonStrings } from "@/constants/strings/common";
 import { goBack } from "@/hooks/navigation";
+import { useAndroidBack } from "@/hooks/useAndroidBack";
 import { usePalette } from "@/hooks/usePalette";
 import { useStrings } from "@/hooks/useStrings";
 
@@ -16,6 +17,7 @@ import { ScrollColumn } from "./ScrollColumn";
 interface Props {
   title: string;
   subtitle?: string;
+  /** Takes over the back arrow and Android's Back. */
   onBack?: () => void;
   /** One round button, opposite the back arrow. */
   action?: ReactNode;
@@ -29,13 +31,14 @@ interface Props {
 
 /** A pushed screen. */
 export function Page(props: PropsWithChildren<Props>) {
-  const { title, subtitle, onBack = goBack, action, footer, dock, scroll = true, children } = props;
+  const { title, subtitle, onBack, action, footer, dock, scroll = true, children } = props;
   const t = useStrings(commonStrings);
+  useAndroidBack(onBack);
   return (
     <Paper>
       <View style={[styles.ruled, { borderColor: usePalette().border }]}>
         <View style={styles.header}>
-          <RoundButton icon="arrow-left" label={t.back} onPress={onBack} />
+          <RoundButton icon="arrow-left" label={t.back} onPress={onBack ?? goBack} />
           <View style={styles.titles}>
             <Copy kind="section" centered role="heading">
               {title}
@@ -58,7 +61,7 @@ export function Page(props: PropsWithChildren<Props>) {
 const styles = StyleSheet.create({
   ruled: { borderBottomWidth: StyleSheet.hairlineWidth },
   header: { ...column, minHeight: 56, flexDirection: "row", alignItems: "center", padding: space.xs },
-  titles: { flex: 1 },
+  titles: { flex: 1, marginHorizontal: -space.sm, pointerEvents: "none" },
   action: { minWidth: TOUCH_TARGET },
   body: { ...column, flex: 1 },
 });

@@ -1,3 +1,4 @@
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import type { Tone } from "@/constants/colors";
@@ -11,9 +12,11 @@ interface Props {
   label?: string;
   tone?: Tone;
   trackTone?: Tone;
+  /** An animated fill, in place of the still one. */
+  children?: ReactNode;
 }
 
-export function Rail({ share, label, tone = "ink", trackTone = "selected" }: Props) {
+export function Rail({ share, label, tone = "ink", trackTone = "selected", children }: Props) {
   const palette = usePalette();
   const percent = Math.min(100, Math.max(0, share * 100));
   return (
@@ -30,7 +33,7 @@ export function Rail({ share, label, tone = "ink", trackTone = "selected" }: Pro
         : { "aria-hidden": true })}
       style={[styles.rail, { backgroundColor: palette[trackTone] }]}
     >
-      <View style={[styles.rail, { width: `${percent}%`, backgroundColor: palette[tone] }]} />
+      {children ?? <View style={[styles.rail, { width: `${percent}%`, backgroundColor: palette[tone] }]} />}
     </View>
   );
 }

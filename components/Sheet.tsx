@@ -69,6 +69,8 @@ export function Sheet({
               accessible={false}
               accessibilityRole={null}
               accessibilityLabel={null}
+              // Unclipped, or a browser scrolls the container to the control that takes the focus as it slides in.
+              detached
               enablePanDownToClose
               enableContentPanningGesture={false}
               enableOverDrag={false}
