@@ -30,6 +30,8 @@ export function nextDueTime(words: readonly Scheduled[], now: number): number | 
 /** How many words fall due on each of seven days from today, which takes the overdue ones too. */
 export function dueOverWeek(words: readonly Scheduled[], now: number): { date: LocalDate; count: number }[] {
   const dates = Array.from({ length: 7 }, (_, ahead) => shiftDate(toLocalDate(now), ahead));
-  const totals = dates.map((date) => dueBy(words, endOfDay(noonOf(date))).length);
+  const ends = dates.map((date) => endOfDay(noonOf(date)));
+  const thisWeek = dueBy(words, ends[6]);
+  const totals = ends.map((end) => dueBy(thisWeek, end).length);
   return dates.map((date, ahead) => ({ date, count: totals[ahead] - (totals[ahead - 1] ?? 0) }));
 }

@@ -4,17 +4,19 @@ import { Copy } from "@/components/Copy";
 import { radius } from "@/constants/layout";
 import { usePalette } from "@/hooks/usePalette";
 
-interface Props {
+export interface DayDiscProps {
   size: number;
   text?: string;
   isPractised?: boolean;
   isToday?: boolean;
   isAhead?: boolean;
+  /** The fill of a day without practice. Sand is lost on the dark hero. */
+  idleTone?: "sand" | "page";
 }
 
-export function DayDisc({ size, text, isPractised, isToday, isAhead }: Props) {
+export function DayDisc({ size, text, isPractised, isToday, isAhead, idleTone = "sand" }: DayDiscProps) {
   const palette = usePalette();
-  const backgroundColor = isPractised ? palette.ink : isAhead ? "transparent" : palette.sand;
+  const backgroundColor = isPractised ? palette.ink : isAhead ? "transparent" : palette[idleTone];
   const ring = isPractised ? palette.gold : palette.bronze;
   return (
     <View

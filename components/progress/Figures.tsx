@@ -6,18 +6,17 @@ import { space } from "@/constants/layout";
 
 interface Props {
   figures: { value: string; unit?: string; label: string; testID?: string }[];
-  /** Three in a row need the smaller kind. */
   kind?: "figure" | "headline";
 }
 
-/** Large figures side by side, each over its name. */
+/** Large figures two to a row, each over its name. */
 export function Figures({ figures, kind = "figure" }: Props) {
   // A hidden tab stays mounted, and Home shows some of the same figures.
   const isInFront = useIsFocused();
   return (
     <View style={styles.figures}>
       {figures.map(({ value, unit, label, testID }) => (
-        <View key={label} accessible style={[styles.figure, { minWidth: `${75 / figures.length}%` }]}>
+        <View key={label} accessible style={styles.figure}>
           <Copy kind={kind} testID={isInFront ? testID : undefined}>
             {value}
             {unit ? <Copy kind="tag"> {unit}</Copy> : null}
@@ -31,5 +30,5 @@ export function Figures({ figures, kind = "figure" }: Props) {
 
 const styles = StyleSheet.create({
   figures: { flexDirection: "row", flexWrap: "wrap", gap: space.md },
-  figure: { flexGrow: 1, maxWidth: "100%" },
+  figure: { minWidth: "46%", maxWidth: "100%" },
 });

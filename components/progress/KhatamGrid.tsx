@@ -16,10 +16,11 @@ import type { Share } from "@/utils/coverage";
 const MARGIN = 0.05;
 const ROW_HEIGHT = 50;
 
-/** Ink deepens with the share read, but leaps the middle tones, on which no text has enough contrast. */
+/** The shade deepens with the share read, but leaps the middle tones, on which no text has enough contrast. */
 function shadeOf(percent: number) {
-  if (percent >= 50) return { opacity: 0.4 + 0.006 * percent, tone: "onInk" } as const;
-  return { opacity: percent === 0 ? 0.06 : 0.14 + 0.003 * percent, tone: "text" } as const;
+  if (percent === 0) return { fill: "sand", opacity: 0.7, tone: "second" } as const;
+  if (percent < 50) return { fill: "outline", opacity: 0.3 + 0.007 * percent, tone: "text" } as const;
+  return { fill: "ink", opacity: 0.4 + 0.006 * percent, tone: "onInk" } as const;
 }
 
 /** Only counts that divide 30, so that every row is full. */
@@ -28,7 +29,7 @@ const columnsIn = (room: number) => (room >= 600 ? 10 : room >= 350 ? 6 : room >
 export function KhatamGrid({ juz, onOpen }: { juz: Share[]; onOpen: (place: AyahPlace) => void }) {
   const t = useStrings(khatamStrings);
   const format = useFormat();
-  const { ink } = usePalette();
+  const palette = usePalette();
   const { width, fontScale } = useWindowDimensions();
   const columns = columnsIn(width / fontScale);
   const across = (cells: number) => `${(100 * cells) / columns}%`;
@@ -47,7 +48,7 @@ export function KhatamGrid({ juz, onOpen }: { juz: Share[]; onOpen: (place: Ayah
               width={across(1 - 2 * MARGIN)}
               height={down(1 - 2 * MARGIN)}
               rx={radius.small}
-              fill={ink}
+              fill={palette[shadeOf(percent).fill]}
               fillOpacity={shadeOf(percent).opacity}
             />
           ))}

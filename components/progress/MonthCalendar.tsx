@@ -78,18 +78,14 @@ export function MonthCalendar() {
         </View>
       ))}
       <View aria-hidden style={[styles.legend, styles.apart]}>
-        <View style={styles.key}>
-          <DayDisc size={14} isPractised />
-          <Copy kind="detail" tone="second">
-            {t.practised}
-          </Copy>
-        </View>
-        <View style={styles.key}>
-          <DayDisc size={14} isToday />
-          <Copy kind="detail" tone="second">
-            {t.today}
-          </Copy>
-        </View>
+        {(["practised", "today"] as const).map((kind) => (
+          <View key={kind} style={styles.key}>
+            <DayDisc size={14} isPractised={kind === "practised"} isToday={kind === "today"} />
+            <Copy kind="detail" tone="second">
+              {t[kind]}
+            </Copy>
+          </View>
+        ))}
       </View>
     </View>
   );

@@ -10,7 +10,13 @@ import { sessionStrings } from "@/constants/strings/session";
 import { useFormat } from "@/hooks/useFormat";
 import { useAppSelector } from "@/hooks/useStore";
 import { useStrings } from "@/hooks/useStrings";
-import { selectAveragePace, selectLatestPace, selectPaceByDay, selectSessionCount } from "@/store/activity";
+import {
+  selectActiveDays,
+  selectAveragePace,
+  selectLatestPace,
+  selectPaceByDay,
+  selectSessionCount,
+} from "@/store/activity";
 import { paceSeries } from "@/utils/paceSeries";
 
 export function PaceSection() {
@@ -18,18 +24,20 @@ export function PaceSection() {
   const { paceNote } = useStrings(sessionStrings);
   const format = useFormat();
   const sessions = useAppSelector(selectSessionCount);
+  const days = useAppSelector(selectActiveDays).size;
   const average = useAppSelector(selectAveragePace);
   const latest = useAppSelector(selectLatestPace);
   const { period, points } = paceSeries(useAppSelector(selectPaceByDay));
   const pace = (wpm?: number) => (wpm ? { value: format.number(wpm), unit: t.wpm } : { value: "–" });
   return (
-    <Section title={t.pace} note={paceNote}>
+    <Section title={t.training} note={paceNote}>
       <RowGroup>
         <ControlRow>
           <Figures
             kind="headline"
             figures={[
               { value: format.number(sessions), label: t.sessions, testID: "session-count" },
+              { value: format.number(days), label: t.daysPractised },
               { ...pace(average), label: t.averagePace },
               { ...pace(latest), label: t.latestPace },
             ]}

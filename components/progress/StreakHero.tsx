@@ -26,7 +26,7 @@ export function StreakHero() {
         />
       </View>
       <StreakFigures />
-      <WeekDiscs size={32} />
+      <WeekDiscs size={32} idleTone="page" />
     </Surface>
   );
 }

@@ -1,13 +1,13 @@
 import { StyleSheet, View } from "react-native";
 
-import { DayDisc } from "@/components/progress/DayDisc";
+import { DayDisc, type DayDiscProps } from "@/components/progress/DayDisc";
 import { streakStrings } from "@/constants/strings/streak";
 import { useStreak } from "@/hooks/progress/useStreak";
 import { useStrings } from "@/hooks/useStrings";
 import { weekOf } from "@/utils/calendar";
 
 /** This week from Monday, spread over the width that it is given. */
-export function WeekDiscs({ size = 26 }: { size?: number }) {
+export function WeekDiscs({ size = 26, idleTone }: Partial<Pick<DayDiscProps, "size" | "idleTone">>) {
   const t = useStrings(streakStrings);
   const { activeDays, today } = useStreak();
   const week = weekOf(today);
@@ -18,6 +18,7 @@ export function WeekDiscs({ size = 26 }: { size?: number }) {
         <DayDisc
           key={date}
           size={size}
+          idleTone={idleTone}
           text={t.weekdays[day][0].toUpperCase()}
           isPractised={activeDays.has(date)}
           isToday={date === today}

@@ -48,6 +48,7 @@ export function ReviewCard({ word, share, onSkip }: Props) {
       <WordFace wordText={word.wordText} />
       {showsAyah ? (
         <TextGate>
+          <RecitationButton from={word} />
           <Copy kind="eyebrow" tone="second" role="heading" aria-level={2} style={styles.place}>
             {formatNamedPlace(word)}
           </Copy>
@@ -59,7 +60,6 @@ export function ReviewCard({ word, share, onSkip }: Props) {
             />
           </View>
           <AyahMeaning place={word} />
-          <RecitationButton from={word} />
         </TextGate>
       ) : (
         <Button icon="book-open" label={t.showAyah} onPress={() => setShowsAyah(true)} />

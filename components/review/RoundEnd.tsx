@@ -52,7 +52,7 @@ export function RoundEndFooter({ nextDueAt }: { nextDueAt?: number }) {
       <Button label={done} onPress={goBack} />
       <View style={styles.note}>
         <Copy kind="detail" tone="second" centered>
-          {nextDueAt && t.nothingDue(format.date(nextDueAt))}
+          {nextDueAt && t.nothingDue(format.date(nextDueAt, `d MMMM yyyy, ${t.timePattern}`))}
         </Copy>
       </View>
     </>

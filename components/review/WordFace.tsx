@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { useWindowDimensions } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { Button } from "@/components/Button";
 import { Copy } from "@/components/Copy";
@@ -22,11 +22,22 @@ export function WordFace({ wordText }: { wordText: string }) {
   const [level, setLevel] = usePreference("reviewTashkeel");
   const [showsMarks, setShowsMarks] = useState(false);
   const size = Math.min(LARGEST_WORD, loneWordSize(useWindowDimensions().width - 4 * GUTTER));
-  const shownLevel = showsMarks ? 1 : level;
   return (
-    <Surface>
+    <Surface style={styles.face}>
+      <View style={styles.word}>
+        <LoneWord word={wordText} level={showsMarks ? 1 : level} size={size} testID="review-word" />
+        {level > 1 && (
+          <Button
+            compact
+            kind="plain"
+            icon={showsMarks ? "eye-off" : "eye"}
+            label={showsMarks ? t.hideMarks : t.showMarks}
+            onPress={() => setShowsMarks(!showsMarks)}
+          />
+        )}
+      </View>
       <Copy kind="caption" tone="quiet" centered>
-        {tashkeel} · {levels[shownLevel].name}
+        {tashkeel} · {levels[level].name}
       </Copy>
       <TashkeelSegments
         value={level}
@@ -35,16 +46,11 @@ export function WordFace({ wordText }: { wordText: string }) {
           setShowsMarks(false);
         }}
       />
-      <LoneWord word={wordText} level={shownLevel} size={size} testID="review-word" />
-      {level > 1 && (
-        <Button
-          compact
-          kind="plain"
-          icon={showsMarks ? "eye-off" : "eye"}
-          label={showsMarks ? t.hideMarks : t.showMarks}
-          onPress={() => setShowsMarks(!showsMarks)}
-        />
-      )}
     </Surface>
   );
 }
+
+const styles = StyleSheet.create({
+  face: { flexGrow: 1, paddingTop: 0 },
+  word: { flexGrow: 1, justifyContent: "center" },
+});

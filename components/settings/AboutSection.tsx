@@ -4,12 +4,12 @@ import { ControlRow, LinkRow, RowGroup } from "@/components/Rows";
 import { Section } from "@/components/Section";
 import { aboutStrings } from "@/constants/strings/about";
 import { useStrings } from "@/hooks/useStrings";
-import { appInfo } from "@/services/appInfo";
+import { buildFacts } from "@/services/buildFacts";
 
 export function AboutSection() {
   const t = useStrings(aboutStrings);
   return (
-    <Section title={t.title} note={t.version(appInfo().version)}>
+    <Section title={t.title} note={t.version(buildFacts().version)}>
       <RowGroup>
         <ControlRow label={t.limits} detail={t.disclaimer} />
         <LinkRow label={t.more} onPress={() => router.navigate("/about")} />

@@ -3,7 +3,7 @@ import { Section } from "@/components/Section";
 import { reciters } from "@/constants/reciters";
 import { aboutStrings } from "@/constants/strings/about";
 import { useStrings } from "@/hooks/useStrings";
-import { appInfo } from "@/services/appInfo";
+import { buildFacts } from "@/services/buildFacts";
 
 function Notes({ title, notes }: { title: string; notes: { name: string; text: string }[] }) {
   return (
@@ -19,7 +19,7 @@ function Notes({ title, notes }: { title: string; notes: { name: string; text: s
 
 export function Credits() {
   const t = useStrings(aboutStrings);
-  const { audioSite } = appInfo();
+  const { audioSite } = buildFacts();
   const voices = Object.values(reciters).map(({ name }) => name);
   const recitations = { name: t.recitations, text: t.recitedBy(voices.join(", "), audioSite) };
   return (

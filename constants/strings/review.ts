@@ -1,3 +1,5 @@
+const unbroken = (text: string) => text.replace(/ /g, "\u00a0");
+
 const en = {
   title: "Review",
   position: (position: string, total: string) => `${position} of ${total}`,
@@ -17,7 +19,7 @@ const en = {
   wordsReviewed: (count: number): string => (count === 1 ? "word reviewed" : "words reviewed"),
   ownView: "Ratings are your own view. They only set when a word comes back.",
 
-  nothingDue: (date: string) => `Nothing due — next review on ${date}`,
+  nothingDue: (date: string) => `Nothing due — next review on ${unbroken(date)}`,
   timePattern: "h:mm\u00a0a",
   nextAt: (time: string) =>
     `Your next word comes back at ${time}. Until then, keep reading and save any word that slows you down.`,
@@ -50,7 +52,7 @@ const fr: typeof en = {
   wordsReviewed: (count) => (count < 2 ? "mot révisé" : "mots révisés"),
   ownView: "Vos appréciations n’engagent que vous. Elles fixent seulement le retour de chaque mot.",
 
-  nothingDue: (date) => `Rien à réviser\u00a0— prochaine révision le ${date}`,
+  nothingDue: (date) => `Rien à réviser\u00a0— prochaine révision le ${unbroken(date)}`,
   timePattern: "H\u00a0'h'\u00a0mm",
   nextAt: (time) =>
     `Votre prochain mot revient à ${time}. D’ici là, continuez à lire et enregistrez les mots qui vous ralentissent.`,

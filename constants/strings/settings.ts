@@ -34,7 +34,7 @@ const fr: typeof en = {
   resetDetail: "Supprime tout ce que Mahir conserve sur cet appareil",
   resetQuestion: "Tout effacer\u202f?",
   resetWarning:
-    "Vos mots, signets, historique, réglages, rappel et récitations téléchargées seront définitivement effacés. Pour en garder une copie, faites d’abord une sauvegarde.",
+    "Tout sera définitivement effacé\u00a0: mots, signets, historique, réglages, rappel et récitations téléchargées. Pour en garder une copie, faites d’abord une sauvegarde.",
   resetWord: "EFFACER",
   typeToConfirm: (word) => `Saisissez ${word} pour confirmer`,
   resetConfirm: "Effacer",
