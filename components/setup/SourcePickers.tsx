@@ -2,7 +2,7 @@ import { Copy } from "@/components/Copy";
 import { Guidance } from "@/components/Guidance";
 import { PickList, PickRow } from "@/components/PickList";
 import { JuzRow } from "@/components/reader/JuzRow";
-import { LinkRow, RowGroup } from "@/components/Rows";
+import { ControlRow, LinkRow, RowGroup } from "@/components/Rows";
 import { SurahPicker } from "@/components/session/SurahPicker";
 import { Sheet } from "@/components/Sheet";
 import { sessionStrings } from "@/constants/strings/session";
@@ -71,19 +71,22 @@ function BookmarkSources({ onPick, onClose }: Props) {
 
 function WordSetSources({ onPick, onClose }: Props) {
   const t = useStrings(setupStrings);
-  const { howToSave } = useStrings(sessionStrings);
+  const { savedSet, howToSave } = useStrings(sessionStrings);
   const format = useFormat();
   const nameOf = useSourceName();
   const saved = useAppSelector(selectSavedWords).length;
   return (
     <Sheet title={t.chooseWordSet} onClose={onClose}>
       <RowGroup>
-        <LinkRow
-          label={nameOf({ type: "saved" })}
-          detail={saved > 0 ? t.wordCount(saved, format.number(saved)) : howToSave}
-          disabled={saved === 0}
-          onPress={() => onPick({ type: "saved" })}
-        />
+        {saved > 0 ? (
+          <LinkRow
+            label={savedSet}
+            detail={t.wordCount(saved, format.number(saved))}
+            onPress={() => onPick({ type: "saved" })}
+          />
+        ) : (
+          <ControlRow label={savedSet} detail={howToSave} />
+        )}
         {COMMON_WORD_SETS.map(({ size, percentOfText }) => (
           <LinkRow
             key={size}
