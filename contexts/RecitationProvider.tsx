@@ -3,19 +3,12 @@ import { useStore } from "react-redux";
 
 import { useServices } from "@/contexts/ServicesContext";
 import type { AppServices } from "@/services";
-import type { CacheTable } from "@/services/audio/audioCache";
 import { createRecitationSystem, type RecitationSystem } from "@/services/audio/recitationSystem";
 import type { AppStore } from "@/store";
-import { audioEntriesRemoved, audioEntriesStored, selectAudioEntries } from "@/store/audioCache";
+import { cacheTableOf } from "@/store/cacheTable";
 
 const RecitationContext = createContext<(() => RecitationSystem) | null>(null);
 const useTypedStore = useStore.withTypes<AppStore>();
-
-const cacheTableOf = (store: AppStore): CacheTable => ({
-  entries: () => selectAudioEntries(store.getState()),
-  put: (entries) => store.dispatch(audioEntriesStored(entries)),
-  remove: (paths) => store.dispatch(audioEntriesRemoved(paths)),
-});
 
 function builtAtFirstUse({ audio, recitationSource, clock }: AppServices, store: AppStore) {
   let system: RecitationSystem | undefined;

@@ -45,7 +45,7 @@ export function GuidedDock({ runner, last, onToggle, onStep }: Props) {
       <SessionClock runner={runner}>
         <GuidedStatus runner={runner} listening={listening} />
       </SessionClock>
-      {listening.unavailable && <OfflineNotice onRetry={listening.retry} flush />}
+      {listening.unavailable && <OfflineNotice onRetry={listening.retry} />}
       {listening.isOn && !listening.unavailable && (
         <Copy kind="caption" tone="quiet">
           {t.experimental} ·{" "}
@@ -62,7 +62,7 @@ export function GuidedDock({ runner, last, onToggle, onStep }: Props) {
       <RoundButton
         role="switch"
         aria-checked={listening.isOn}
-        kind="page"
+        kind="sand"
         icon={listening.isOn ? "volume-2" : "volume-x"}
         label={listen}
         disabled={listening.unavailable}
@@ -79,7 +79,7 @@ export function GuidedDock({ runner, last, onToggle, onStep }: Props) {
         />
         <RoundButton icon="skip-forward" label={t.nextAyah} disabled={isLast} onPress={() => onStep(1)} />
       </View>
-      <RoundButton kind="page" icon="sliders" label={t.options} onPress={openOptions} />
+      <RoundButton kind="sand" icon="sliders" label={t.options} onPress={openOptions} />
       {isChoosing && (
         <GuidedOptions runner={runner} listening={listening} onClose={() => setChoosing(false)} />
       )}
@@ -88,6 +88,6 @@ export function GuidedDock({ runner, last, onToggle, onStep }: Props) {
 }
 
 const styles = StyleSheet.create({
-  status: { gap: 2 },
+  status: { gap: space.xs },
   transport: { flex: 1, flexDirection: "row", alignItems: "center", justifyContent: "center", gap: space.md },
 });

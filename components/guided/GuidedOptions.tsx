@@ -1,15 +1,19 @@
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+
 import { Chips, Segments } from "@/components/Choices";
 import { MeaningSettings } from "@/components/quran/MeaningSettings";
 import { OfflineDownloads } from "@/components/recitation/OfflineDownloads";
 import { VoiceChoices } from "@/components/recitation/VoiceChoices";
 import { RowGroup, ToggleRow } from "@/components/Rows";
+import { ScrollColumn } from "@/components/ScrollColumn";
 import { Section } from "@/components/Section";
 import { RunFields } from "@/components/session/RunFields";
 import { Sheet } from "@/components/Sheet";
 import { ayahRepeatChoices, highlightTimings } from "@/constants/guidedOptions";
+import { GUTTER, space } from "@/constants/layout";
 import { guidedStrings } from "@/constants/strings/guided";
 import { setupStrings } from "@/constants/strings/setup";
-import { sessionStrings } from "@/constants/strings/session";
 import type { ListenAlong } from "@/hooks/guided/useListenAlong";
 import { allowsRepeats } from "@/hooks/guided/useRepeatPreferences";
 import { useRun } from "@/hooks/session/useSession";
@@ -42,40 +46,57 @@ function TimingChoice() {
   );
 }
 
-interface Props {
-  runner: SessionRunner;
-  listening: ListenAlong;
-  onClose: () => void;
-}
-
-/** Every choice of Guided Reading, so that the screen itself stays calm. Those about sound show only with sound on. */
-export function GuidedOptions({ runner, listening: { isOn, setOn }, onClose }: Props) {
+function RecitationChoices({ listening: { isOn, setOn } }: { listening: ListenAlong }) {
   const t = useStrings(guidedStrings);
   const { listen, listenDetail } = useStrings(setupStrings);
-  const { adjust } = useStrings(sessionStrings);
   const [yourTurn, setYourTurn] = usePreference("yourTurn");
-  const place = useRun(runner, (run) => run.pass.from);
-
   return (
-    <Sheet title={t.options} onClose={onClose}>
-      {allowsRepeats(runner) && <RepeatChoice />}
+    <>
       <RowGroup>
         <ToggleRow label={listen} detail={listenDetail} value={isOn} onChange={setOn} />
         {isOn && (
           <ToggleRow label={t.yourTurn} detail={t.yourTurnDetail} value={yourTurn} onChange={setYourTurn} />
         )}
       </RowGroup>
-      {isOn && (
-        <>
-          <VoiceChoices />
-          <TimingChoice />
-        </>
-      )}
-      <Section title={adjust}>
-        <RunFields runner={runner} />
-      </Section>
-      <MeaningSettings />
-      <OfflineDownloads place={place} />
+      <VoiceChoices />
+      <TimingChoice />
+    </>
+  );
+}
+
+const TOPICS = ["reading", "recitation", "offline"] as const;
+
+interface Props {
+  runner: SessionRunner;
+  listening: ListenAlong;
+  onClose: () => void;
+}
+
+/** Every choice of Guided Reading, so that the screen itself stays calm. */
+export function GuidedOptions({ runner, listening, onClose }: Props) {
+  const t = useStrings(guidedStrings);
+  const place = useRun(runner, (run) => run.pass.from);
+  const [topic, setTopic] = useState<(typeof TOPICS)[number]>(listening.isOn ? "recitation" : "reading");
+  const topics = TOPICS.map((value) => ({ value, label: t.topics[value] }));
+
+  return (
+    <Sheet title={t.options} onClose={onClose} scroll={false}>
+      <View style={styles.topics}>
+        <Segments label={t.options} options={topics} value={topic} onChange={setTopic} />
+      </View>
+      <ScrollColumn key={topic}>
+        {topic === "reading" && (
+          <>
+            {allowsRepeats(runner) && <RepeatChoice />}
+            <RunFields runner={runner} />
+            <MeaningSettings />
+          </>
+        )}
+        {topic === "recitation" && <RecitationChoices listening={listening} />}
+        {topic === "offline" && <OfflineDownloads place={place} />}
+      </ScrollColumn>
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ topics: { paddingHorizontal: GUTTER, paddingVertical: space.xs } });

@@ -24,7 +24,7 @@ export function GuidedStatus({ runner, listening }: { runner: SessionRunner; lis
   }
 
   return (
-    <Copy kind="tag" tone={voice === "learner" ? "bronze" : "second"} tabular>
+    <Copy kind="caption" tone={voice === "learner" ? "bronze" : "text"} tabular>
       {repeats > 1 && !isPaused ? `${activity()} · ${t.round(round, repeats)}` : activity()}
     </Copy>
   );

@@ -6,13 +6,13 @@ import { column, GUTTER, space } from "@/constants/layout";
 import { useIsLowWindow } from "@/hooks/useIsLowWindow";
 import { usePalette } from "@/hooks/usePalette";
 
-/** The sand bar of a player's controls. Its status sits above them, or beside them on a phone on its side. */
+/** The bar of a player's controls. Its status sits above them, or beside them on a phone on its side. */
 export function Dock({ status, children }: PropsWithChildren<{ status?: ReactNode }>) {
-  const { sand, selected } = usePalette();
+  const { bar, barBorder } = usePalette();
   const paddingBottom = useSafeAreaInsets().bottom;
   const isLow = useIsLowWindow();
   return (
-    <View style={[styles.dock, { backgroundColor: sand, borderColor: selected, paddingBottom }]}>
+    <View style={[styles.dock, { backgroundColor: bar, borderColor: barBorder, paddingBottom }]}>
       <View style={[styles.content, isLow && styles.sideBySide]}>
         {status ? <View style={isLow ? styles.half : styles.above}>{status}</View> : null}
         <View style={[styles.controls, isLow && styles.half]}>{children}</View>

@@ -9,10 +9,12 @@ import { ControlRow, RowGroup } from "@/components/Rows";
 import { Section } from "@/components/Section";
 import { AUDIO_CACHE_CAP_BYTES } from "@/constants/audioLimits";
 import { space } from "@/constants/layout";
+import { reciters } from "@/constants/reciters";
 import { quranStrings } from "@/constants/strings/quran";
 import { recitationStrings } from "@/constants/strings/recitation";
 import { usePassageDownload } from "@/hooks/recitation/usePassageDownload";
 import { useFormat } from "@/hooks/useFormat";
+import { usePreference } from "@/hooks/useStore";
 import { useStrings } from "@/hooks/useStrings";
 import type { AyahPlace, AyahSpan } from "@/types/quran";
 import { juzOf, juzSpan } from "@/utils/quran/juz";
@@ -60,9 +62,10 @@ export function OfflineDownloads({ place }: { place: AyahPlace }) {
   const t = useStrings(recitationStrings);
   const { bytes } = useFormat();
   const names = useStrings(quranStrings);
+  const [reciter] = usePreference("reciter");
   const juz = juzOf(place);
   return (
-    <Section title={t.downloads} note={t.downloadsNote(bytes(AUDIO_CACHE_CAP_BYTES))}>
+    <Section title={t.downloads} note={t.downloadsNote(reciters[reciter].name, bytes(AUDIO_CACHE_CAP_BYTES))}>
       <RowGroup>
         <PassageRow
           name={surahAt(place.surah).nameTranslit}

@@ -10,11 +10,11 @@ import { recitationStrings } from "@/constants/strings/recitation";
 import { useStrings } from "@/hooks/useStrings";
 
 /** One line high where it fits, because in a player bar it takes its room from the text. */
-export function OfflineNotice({ onRetry, flush }: { onRetry: () => void; flush?: boolean }) {
+export function OfflineNotice({ onRetry }: { onRetry: () => void }) {
   const t = useStrings(recitationStrings);
   const { tryAgain } = useStrings(commonStrings);
   return (
-    <Surface kind="sand" style={[styles.notice, flush && styles.flush]}>
+    <Surface kind="sand" style={styles.notice}>
       <View style={styles.message}>
         <Icon name="wifi-off" size={18} tone="bronze" />
         <Copy role="alert" aria-live="polite" kind="detail" tone="second" style={styles.text}>
@@ -32,7 +32,7 @@ const styles = StyleSheet.create({
     flexWrap: "wrap",
     alignItems: "center",
     justifyContent: "flex-end",
-    padding: space.sm,
+    padding: space.xs,
   },
   message: {
     flexGrow: 1,
@@ -40,8 +40,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     gap: space.sm,
-    paddingLeft: space.xs,
+    paddingLeft: space.sm,
   },
-  flush: { padding: 0 },
   text: { flex: 1 },
 });

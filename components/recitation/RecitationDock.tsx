@@ -26,7 +26,7 @@ export function RecitationDock({ recitation }: { recitation: Recitation }) {
   if (!place) return null;
 
   return (
-    <Dock status={unavailable && <OfflineNotice onRetry={retry} flush />}>
+    <Dock status={unavailable && <OfflineNotice onRetry={retry} />}>
       <RoundButton
         kind="ink"
         size={52}
@@ -41,7 +41,7 @@ export function RecitationDock({ recitation }: { recitation: Recitation }) {
           {waiting ? t.loading : `${reciters[reciter].name} · ${t.speedValue(speed)}`}
         </Copy>
       </View>
-      <RoundButton kind="page" icon="sliders" label={t.options} onPress={() => setChoosing(true)} />
+      <RoundButton kind="sand" icon="sliders" label={t.options} onPress={() => setChoosing(true)} />
       <RoundButton icon="x" label={t.stop} onPress={stop} />
       {choosing && (
         <Sheet title={t.title} onClose={() => setChoosing(false)}>

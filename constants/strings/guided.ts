@@ -4,11 +4,12 @@ const en = {
   previousAyah: "Previous ayah",
   nextAyah: "Next ayah",
   options: "Reading options",
+  topics: { reading: "Reading", recitation: "Recitation", offline: "Offline" },
 
   experimental: "Experimental",
   approximate: "approximate timing",
 
-  paused: "Paused. Tap a word to look closer.",
+  paused: "Paused · tap any word",
   reciterLeads: "The reciter sets the pace",
   readAloud: "Your turn: read it aloud",
   round: (round: number, repeats: number) =>
@@ -31,11 +32,12 @@ const fr: typeof en = {
   previousAyah: "Verset précédent",
   nextAyah: "Verset suivant",
   options: "Options de lecture",
+  topics: { reading: "Lecture", recitation: "Récitation", offline: "Hors ligne" },
 
   experimental: "Expérimental",
   approximate: "synchronisation approximative",
 
-  paused: "En pause. Touchez un mot pour l’examiner.",
+  paused: "En pause · touchez un mot",
   reciterLeads: "Le récitateur donne le rythme",
   readAloud: "À vous\u00a0: lisez à voix haute",
   round: (round, repeats) => (repeats === Infinity ? `Lecture\u00a0${round}` : `${round} sur ${repeats}`),

@@ -25,7 +25,8 @@ const en = {
   ayahsOffline: (cached: number, all: number) => `${cached} of ${all} ayahs offline`,
   sizeLeft: (size: string) => `About ${size} to download`,
   sizeStored: (size: string) => `${size} on this device`,
-  downloadsNote: (cap: string) => `Past ${cap}, the ayahs unplayed for longest make room for new ones.`,
+  downloadsNote: (reciter: string, cap: string) =>
+    `Recited by ${reciter}. Past ${cap}, the ayahs unplayed for longest make room for new ones.`,
   overCap: (size: string, cap: string) =>
     `This needs about ${size}, and the audio cache holds ${cap}. Download a juz at a time, or choose another reciter.`,
   diskFull: (size: string) => `This device has too little free space. Free about ${size} and try again.`,
@@ -59,8 +60,8 @@ const fr: typeof en = {
   ayahsOffline: (cached, all) => `${cached} ${cached < 2 ? "verset" : "versets"} sur ${all} hors ligne`,
   sizeLeft: (size) => `Environ ${size} à télécharger`,
   sizeStored: (size) => `${size} sur cet appareil`,
-  downloadsNote: (cap) =>
-    `Au-delà de ${cap}, les versets écoutés il y a le plus longtemps cèdent leur place.`,
+  downloadsNote: (reciter, cap) =>
+    `Récité par ${reciter}. Au-delà de ${cap}, les versets écoutés il y a le plus longtemps cèdent leur place.`,
   overCap: (size, cap) =>
     `Il faut environ ${size}, et le cache audio est limité à ${cap}. Téléchargez un juz à la fois ou changez de récitateur.`,
   diskFull: (size) => `Cet appareil manque d’espace. Libérez environ ${size}, puis réessayez.`,

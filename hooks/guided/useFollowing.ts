@@ -3,7 +3,6 @@ import { useEffect, useEffectEvent, useRef } from "react";
 import { useReducedMotion } from "react-native-reanimated";
 
 import { useServices } from "@/contexts/ServicesContext";
-import { useRun } from "@/hooks/session/useSession";
 import type { SessionRunner } from "@/services/sessionRunner";
 import type { AyahPlace } from "@/types/quran";
 import { followScroll, type Band } from "@/utils/guided/followScroll";
@@ -51,9 +50,9 @@ export function useFollowing(runner: SessionRunner, first: AyahPlace) {
     follow();
   }
 
-  const passId = useRun(runner, (run) => run.pass.id);
-  const onNewPass = useEffectEvent(follow);
-  useEffect(() => onNewPass(), [passId]);
+  // An ayah that is far out of view is not drawn, and so reports no lit word until it is scrolled to.
+  const onChange = useEffectEvent(() => runner.getRun().status === "running" && follow());
+  useEffect(() => runner.subscribe(() => onChange()), [runner]);
 
   // A fling goes on scrolling long after the finger has left.
   const onScroll = () => isLetGo() && letGo();

@@ -1,4 +1,3 @@
-import { useIsFocused } from "expo-router";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 
 import type { ReciterId } from "@/constants/reciters";
@@ -31,7 +30,6 @@ export function useAyahSound(cue: SoundCue | null, playing: boolean, listeners: 
   const { connection } = useServices().audio;
   const t = useStrings(recitationStrings);
   const toast = useToast();
-  const isFocused = useIsFocused();
   const [reciter] = usePreference("reciter");
   const [speed] = usePreference("recitationSpeed");
   const [stalled, setStalled] = useState(false);
@@ -71,9 +69,6 @@ export function useAyahSound(cue: SoundCue | null, playing: boolean, listeners: 
   const cueId = cue?.id;
   useEffect(() => (playing ? start({ reciter, speed }) : undefined), [playing, cueId, reciter, speed]);
   useEffect(() => (gaveUp ? connection.onReturn(() => setGaveUp(false)) : undefined), [gaveUp, connection]);
-  useEffect(() => {
-    if (playing && !isFocused) player.interrupt();
-  }, [playing, isFocused, player]);
 
   return {
     /** Sound is due, and has not come. */

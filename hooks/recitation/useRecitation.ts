@@ -1,3 +1,4 @@
+import { useIsFocused } from "expo-router";
 import { useState } from "react";
 
 import { useOnLeaveApp } from "@/hooks/useOnLeaveApp";
@@ -42,6 +43,7 @@ export function useRecitation() {
     resume();
   }
 
+  if (!useIsFocused() && playing) pause();
   useOnLeaveApp(pause);
   useStayAwake(playing);
 

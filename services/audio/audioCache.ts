@@ -140,5 +140,5 @@ export function createAudioCache({ files, source, table, clock }: CacheParts) {
     table.remove(listedPaths());
   }
 
-  return { has, open, store, touch, reconcile, clear, forget: (clip: Clip) => discard([clipPath(clip)]) };
+  return { open, store, touch, reconcile, clear, forget: (clip: Clip) => discard([clipPath(clip)]) };
 }

@@ -2,7 +2,7 @@ import { AUDIO_CACHE_CAP_BYTES } from "@/constants/audioLimits";
 import type { ReciterId } from "@/constants/reciters";
 import type { AyahSpan } from "@/types/quran";
 import { ayahsIn } from "@/utils/quran/places";
-import { clipOf, type Clip } from "@/utils/recitation/clips";
+import { clipOf, clipPath, type Clip } from "@/utils/recitation/clips";
 import { offlineShare } from "@/utils/recitation/offlineShare";
 import { withBasmala } from "@/utils/recitation/playOrder";
 
@@ -54,7 +54,8 @@ export function createPassageDownloader({ cache, table, files }: DownloaderParts
     const clips = withBasmala(ayahsIn(span)).map((place) => clipOf(place, reciter));
     // What is here already becomes the most recently used, so that the rest does not push it out.
     cache.touch(clips);
-    const missing = clips.filter((clip) => !cache.has(clip));
+    const cached = new Set(table.entries().map((entry) => entry.filePath));
+    const missing = clips.filter((clip) => !cached.has(clipPath(clip)));
 
     let fault = await lackOfRoom();
     while (!fault && missing.length > 0) {
