@@ -12,7 +12,8 @@ export function FaultPage(guidance: ComponentProps<typeof Guidance>) {
   }, []);
   return (
     <Paper>
-      <ScrollColumn>
+      {/* The first focus goes to a button, not to a ring around the whole screen. */}
+      <ScrollColumn tabIndex={undefined}>
         <Guidance {...guidance} />
       </ScrollColumn>
     </Paper>

@@ -31,7 +31,7 @@ export function RestoreDialog({ backup, onConfirm, onCancel }: Props) {
   const inFile = overviewOfRows(backup.tables);
 
   const lastDay = ({ lastPractice }: Overview) =>
-    lastPractice ? format.date(noonOf(lastPractice), "d MMM yyyy") : t.never;
+    lastPractice ? format.date(noonOf(lastPractice), "d MMM'\n'yyyy") : t.never;
   const rows = [
     ...COUNTED_TABLES.map((table) => [
       names[table],
