@@ -15,13 +15,14 @@ import { surahAt } from "@/utils/quran/surahs";
 interface Props {
   runner: SessionRunner;
   place: AyahPlace;
+  showsLight: boolean;
   onWordPress: (place: WordPlace) => void;
   /** Where the lit word is, from the top of this row. */
   onLit: (box: Band) => void;
 }
 
 /** Each row watches the session itself, so that a word's turn redraws only its own ayah. */
-export const GuidedAyah = memo(function GuidedAyah({ runner, place, onWordPress, onLit }: Props) {
+export const GuidedAyah = memo(function GuidedAyah({ runner, place, showsLight, onWordPress, onLit }: Props) {
   const isCurrent = useRun(runner, (run) => sameAyah(run.place, place));
   const litIndex = useRun(runner, (run) =>
     run.lit && sameAyah(run.place, place) ? run.place.wordIndex : undefined,
@@ -47,7 +48,7 @@ export const GuidedAyah = memo(function GuidedAyah({ runner, place, onWordPress,
           place={place}
           level={level}
           active={isCurrent}
-          litIndex={litIndex}
+          litIndex={showsLight ? litIndex : undefined}
           onWordPress={onWordPress}
           onLitLayout={place.ayah === 1 ? reportLit : onLit}
         />

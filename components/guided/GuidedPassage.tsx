@@ -17,13 +17,15 @@ export interface PassageHandle {
 interface Props {
   runner: SessionRunner;
   span: AyahSpan;
+  /** Off while Word Lens lights a word of its own. */
+  showsLight: boolean;
   onWordPress: (place: WordPlace) => void;
   ref: Ref<PassageHandle>;
 }
 
 const SCROLL_KEYS = ["ArrowUp", "ArrowDown", "PageUp", "PageDown", "Home", "End"];
 
-export function GuidedPassage({ runner, span, onWordPress, ref }: Props) {
+export function GuidedPassage({ runner, span, showsLight, onWordPress, ref }: Props) {
   const { listRef, follow, onLit, letGo, takeHold, onScroll } = useFollowing(runner, span.first);
   const [places] = useState(() => ayahsIn(span));
   const [startIndex] = useState(() => toAyahIndex(runner.getRun().place) - toAyahIndex(span.first));
@@ -45,7 +47,13 @@ export function GuidedPassage({ runner, span, onWordPress, ref }: Props) {
         keyExtractor={formatPlace}
         initialScrollIndex={startIndex || undefined}
         renderItem={({ item }) => (
-          <GuidedAyah runner={runner} place={item} onWordPress={onWordPress} onLit={onLit} />
+          <GuidedAyah
+            runner={runner}
+            place={item}
+            showsLight={showsLight}
+            onWordPress={onWordPress}
+            onLit={onLit}
+          />
         )}
         showsVerticalScrollIndicator={false}
         onLoad={follow}

@@ -59,7 +59,13 @@ export function GuidedReading(props: SessionProps) {
       }
       dock={<GuidedDock runner={runner} last={span.last} onToggle={toggle} onStep={step} />}
     >
-      <GuidedPassage ref={passage} runner={runner} span={span} onWordPress={openLens} />
+      <GuidedPassage
+        ref={passage}
+        runner={runner}
+        span={span}
+        showsLight={!lensPlace}
+        onWordPress={openLens}
+      />
       {lensPlace && <WordLens place={lensPlace} onClose={() => setLensPlace(null)} />}
     </Page>
   );

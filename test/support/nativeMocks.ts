@@ -11,3 +11,8 @@ jest.mock("react-native-keyboard-controller", () =>
 jest.mock("@react-native-async-storage/async-storage", () =>
   jest.requireActual("@react-native-async-storage/async-storage/jest/async-storage-mock"),
 );
+// expo-router's testing library puts in Reanimated's own mock, which lacks this hook.
+jest.mock("react-native-reanimated/mock", () => ({
+  ...jest.requireActual("react-native-reanimated/mock"),
+  useReducedMotion: () => false,
+}));
