@@ -35,6 +35,7 @@ function Screens() {
         <Stack.Screen name="(tabs)" />
         <Stack.Screen name="session/recognition" options={AT_ONCE} />
         <Stack.Screen name="session/guided" options={AT_ONCE} />
+        <Stack.Screen name="today" options={AT_ONCE} />
       </Stack>
       <ToastHost />
       <ReminderKeeper />

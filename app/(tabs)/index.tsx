@@ -10,6 +10,7 @@ import { RoundButton } from "@/components/RoundButton";
 import { KhatamPlanRow } from "@/components/routine/KhatamPlanRow";
 import { RereadRow } from "@/components/routine/RereadRow";
 import { RowGroup } from "@/components/Rows";
+import { StillWhileHidden } from "@/components/StillWhileHidden";
 import { TabPage } from "@/components/TabPage";
 import { commonStrings } from "@/constants/strings/common";
 import { homeStrings } from "@/constants/strings/home";
@@ -27,20 +28,22 @@ export default function HomeTab() {
     />
   );
   return (
-    <TabPage title={appName} action={settings}>
-      <TodayCard />
-      <Invitation />
-      <RowGroup>
-        <StreakRow />
-        <ContinueRow />
-      </RowGroup>
-      <WaysIn />
-      <BelowFold>
+    <StillWhileHidden>
+      <TabPage title={appName} action={settings}>
+        <TodayCard />
+        <Invitation />
         <RowGroup>
-          <RereadRow />
-          <KhatamPlanRow />
+          <StreakRow />
+          <ContinueRow />
         </RowGroup>
-      </BelowFold>
-    </TabPage>
+        <WaysIn />
+        <BelowFold>
+          <RowGroup>
+            <RereadRow />
+            <KhatamPlanRow />
+          </RowGroup>
+        </BelowFold>
+      </TabPage>
+    </StillWhileHidden>
   );
 }

@@ -1,3 +1,4 @@
+import { BelowFold } from "@/components/BelowFold";
 import { Button } from "@/components/Button";
 import { Segments } from "@/components/Choices";
 import { Copy } from "@/components/Copy";
@@ -58,9 +59,11 @@ export function RereadChoice({ length, onLengthChange, onBegin }: Props) {
           onChange={onLengthChange}
         />
       </Section>
-      <Section title={place}>
-        <PlaceChoice value={from} onChange={(rereadPlace) => dispatch(routineChanged({ rereadPlace }))} />
-      </Section>
+      <BelowFold>
+        <Section title={place}>
+          <PlaceChoice value={from} onChange={(rereadPlace) => dispatch(routineChanged({ rereadPlace }))} />
+        </Section>
+      </BelowFold>
     </Page>
   );
 }

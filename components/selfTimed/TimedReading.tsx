@@ -29,14 +29,10 @@ export function TimedReading({ title, onFinish, onBack, ...text }: Props) {
   const { passage } = text;
   useHotkeys({ " ": isRunning ? pause : resume });
 
-  const footer = (
+  const footer = !isRunning && (
     <>
-      {!isRunning && <Notice icon="pause" title={t.paused} text={t.pausedDetail} />}
-      <Button
-        icon={isRunning ? "check" : "play"}
-        label={isRunning ? t.finished : words.resume}
-        onPress={isRunning ? () => onFinish({ passage, ...read() }) : resume}
-      />
+      <Notice icon="pause" title={t.paused} text={t.pausedDetail} />
+      <Button icon="play" label={words.resume} onPress={resume} />
     </>
   );
 
@@ -55,8 +51,20 @@ export function TimedReading({ title, onFinish, onBack, ...text }: Props) {
       <View style={!isRunning && styles.hidden}>
         <PlainPassage {...text} />
       </View>
+      {/* After the last ayah and not pinned, so that no one finishes with ayahs still below the fold. */}
+      {isRunning && (
+        <Button
+          icon="check"
+          label={t.finished}
+          onPress={() => onFinish({ passage, ...read() })}
+          style={styles.last}
+        />
+      )}
     </Page>
   );
 }
 
-const styles = StyleSheet.create({ hidden: { opacity: 0, pointerEvents: "none" } });
+const styles = StyleSheet.create({
+  hidden: { opacity: 0, pointerEvents: "none" },
+  last: { marginTop: "auto" },
+});

@@ -1,7 +1,7 @@
 const en = {
   begin: "Begin reading",
   finished: "I have finished",
-  readAloud: "Read aloud, in your own time.",
+  readAloud: "Read aloud in your own time, down to the button.",
   tapHesitant: "Read aloud, and tap any word that makes you hesitate.",
   paused: "The clock is stopped",
   pausedDetail: "Resume when you are ready to read on.",
@@ -47,7 +47,7 @@ const en = {
 const fr: typeof en = {
   begin: "Commencer à lire",
   finished: "J’ai terminé",
-  readAloud: "Lisez à voix haute, sans vous presser.",
+  readAloud: "Lisez à voix haute, jusqu’au bouton.",
   tapHesitant: "Lisez à voix haute et touchez les mots qui vous font hésiter.",
   paused: "Le chronomètre est arrêté",
   pausedDetail: "Reprenez quand vous voulez.",

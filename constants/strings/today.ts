@@ -30,7 +30,7 @@ const fr: typeof en = {
   left: (minutes) => `Encore ${minutes}\u00a0min`,
   range: (from, to) => `De ${from} à ${to}`,
   next: (passage) => `À suivre\u00a0: ${passage}`,
-  steps: { review: "À revoir", drill: "Mot à mot", guided: "Lecture" },
+  steps: { review: "Révision", drill: "Mot à mot", guided: "Lecture" },
   eachDay: "Chaque jour",
   stepDetails: {
     review: "Vos mots enregistrés, quand vient leur tour",
