@@ -10,7 +10,6 @@ import { sessionStrings } from "@/constants/strings/session";
 import { setupStrings } from "@/constants/strings/setup";
 import { summaryStrings } from "@/constants/strings/summary";
 import { goHome } from "@/hooks/navigation";
-import { useSourceName } from "@/hooks/session/useSourceName";
 import { useStrings } from "@/hooks/useStrings";
 import type { SessionPlan, SessionResult } from "@/types/practice";
 import { formatPlace } from "@/utils/quran/places";
@@ -32,7 +31,6 @@ export function Summary({
   const { modes } = useStrings(sessionStrings);
   const { continueFrom } = useStrings(setupStrings);
   const { done } = useStrings(commonStrings);
-  const nameOf = useSourceName();
   const [wpm, setWpm] = useState(result.last.wpm);
   const onward = planOnward(result);
 
