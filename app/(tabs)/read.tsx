@@ -2,6 +2,7 @@ import { router } from "expo-router";
 
 import { QuranBrowser } from "@/components/browse/QuranBrowser";
 import { Button } from "@/components/Button";
+import { StillWhileHidden } from "@/components/StillWhileHidden";
 import { TabPage } from "@/components/TabPage";
 import { bookmarkStrings } from "@/constants/strings/bookmarks";
 import { commonStrings } from "@/constants/strings/common";
@@ -15,7 +16,9 @@ export default function ReadTab() {
   );
   return (
     <TabPage title={read} action={bookmarks} scroll={false}>
-      <QuranBrowser />
+      <StillWhileHidden>
+        <QuranBrowser />
+      </StillWhileHidden>
     </TabPage>
   );
 }

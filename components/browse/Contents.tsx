@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useDeferredValue, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Segments } from "@/components/Choices";
@@ -18,6 +18,8 @@ const DIVISIONS = ["surahs", "juz"] as const;
 export function Contents() {
   const t = useStrings(browseStrings);
   const [division, setDivision] = useState<keyof typeof ROWS>("surahs");
+  // The tab or the thumb answers a tap first, and the rows follow.
+  const rows = useDeferredValue(ROWS[division], []);
   const options = DIVISIONS.map((value) => ({ value, label: t[value] }));
   const heading = (
     <View style={styles.heading}>
@@ -25,7 +27,7 @@ export function Contents() {
       <Segments label={t.browseBy} options={options} value={division} onChange={setDivision} />
     </View>
   );
-  return <FindingRows rows={ROWS[division]} heading={heading} />;
+  return <FindingRows rows={rows} heading={heading} />;
 }
 
 const styles = StyleSheet.create({

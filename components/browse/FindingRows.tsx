@@ -32,10 +32,10 @@ export function FindingRows({ rows, heading }: { rows: readonly Finding[]; headi
       data={rows}
       renderItem={({ item }) => <FindingRow finding={item} />}
       ListHeaderComponent={heading}
-      initialNumToRender={rows[0].kind === "passage" ? 5 : 9}
+      initialNumToRender={rows[0]?.kind === "passage" ? 3 : 9}
       maxToRenderPerBatch={5}
       updateCellsBatchingPeriod={16}
-      windowSize={7}
+      windowSize={5}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
     />

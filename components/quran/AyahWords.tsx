@@ -6,13 +6,14 @@ import { quranStrings } from "@/constants/strings/quran";
 import { useArabicSize } from "@/hooks/quran/useArabicSize";
 import { useLitBox } from "@/hooks/quran/useLitBox";
 import { useQuranText } from "@/hooks/quran/useQuranText";
+import { useWordLooks } from "@/hooks/quran/useWordLooks";
 import { useAppSelector } from "@/hooks/useStore";
 import { useStrings } from "@/hooks/useStrings";
 import { selectSavedIndexes } from "@/store/savedWords";
 import type { AyahPlace, TashkeelLevel, WordPlace } from "@/types/quran";
 import { formatPlace } from "@/utils/quran/places";
 
-import { useWordLooks, WordBox } from "./WordBox";
+import { WordBox } from "./WordBox";
 import { WordButtons } from "./WordButtons";
 import { WordLight } from "./WordLight";
 import { WordRows } from "./WordRows";

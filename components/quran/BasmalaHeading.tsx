@@ -3,10 +3,11 @@ import { StyleSheet } from "react-native";
 import { GUTTER, space } from "@/constants/layout";
 import { useArabicSize } from "@/hooks/quran/useArabicSize";
 import { useQuranText } from "@/hooks/quran/useQuranText";
+import { useWordLooks } from "@/hooks/quran/useWordLooks";
 import type { TashkeelLevel } from "@/types/quran";
 import { BASMALA, hasBasmalaHeading } from "@/utils/quran/surahs";
 
-import { useWordLooks, WordBox } from "./WordBox";
+import { WordBox } from "./WordBox";
 import { WordRows } from "./WordRows";
 
 /** The basmala above a surah that has one. It is a heading: no word of it can be lit, tapped or saved. */

@@ -1,8 +1,9 @@
 import { useArabicSize } from "@/hooks/quran/useArabicSize";
 import { useTextLoad } from "@/hooks/quran/useQuranText";
+import { useWordLooks } from "@/hooks/quran/useWordLooks";
 import type { AyahPlace } from "@/types/quran";
 
-import { useWordLooks, WordBox } from "./WordBox";
+import { WordBox } from "./WordBox";
 import { WordRows } from "./WordRows";
 
 interface Props {

@@ -1,37 +1,16 @@
 import { memo, type Ref } from "react";
-import { Text, type TextStyle } from "react-native";
+import { StyleSheet, Text, type TextStyle } from "react-native";
 
-import { usePalette } from "@/hooks/usePalette";
 import type { TashkeelLevel } from "@/types/quran";
-import { padded, ROW_PITCH, WORD_BOX_HEIGHT } from "@/utils/quran/metrics";
+import { padded } from "@/utils/quran/metrics";
 import { atTashkeel } from "@/utils/quran/tashkeel";
 
 import { arabicFace } from "./ArabicLine";
 
-const UNDERLINE = 2;
-/** In ems. Two no-break spaces lie between words, which is more than a gap needs. */
-const SIDE_OVERLAP = 0.1;
-
-/** The styles of an ayah's words. Negative margins bring the tall boxes back to the pitch of the rows. */
-export function useWordLooks(size: number) {
-  const palette = usePalette();
-  const lineHeight = Math.ceil(size * WORD_BOX_HEIGHT);
-  const plain: TextStyle = {
-    color: palette.text,
-    fontSize: size,
-    lineHeight,
-    marginTop: Math.round(size * ROW_PITCH) - lineHeight,
-    marginHorizontal: -Math.round(size * SIDE_OVERLAP),
-  };
-  const saved = {
-    ...plain,
-    borderBottomWidth: UNDERLINE,
-    marginBottom: -UNDERLINE,
-    borderColor: palette.gold,
-  };
-  const marked = { ...saved, color: palette.bronze, borderColor: palette.bronze };
-  return { plain, saved, marked, sign: { ...plain, color: palette.bronze } };
-}
+/** 2:282 has 128 words; the layers under them are for its signs and the light. */
+const LAYERS = StyleSheet.create(
+  Object.fromEntries(Array.from({ length: 130 }, (_, zIndex) => [zIndex, { zIndex }])),
+);
 
 interface Props {
   word: string;
@@ -60,7 +39,7 @@ export const WordBox = memo(function WordBox(props: Props) {
       allowFontScaling={false}
       suppressHighlighting
       onPress={onPress && (() => onPress(index))}
-      style={[arabicFace, { ...look, zIndex: layer }]}
+      style={[arabicFace, look, LAYERS[layer]]}
     >
       {padded(atTashkeel(word, level))}
     </Text>

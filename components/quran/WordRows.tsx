@@ -29,4 +29,6 @@ export function WordRows({ sentence, size, style, ...view }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ rows: { flexDirection: "row-reverse", flexWrap: "wrap" } });
+const styles = StyleSheet.create({
+  rows: { flexDirection: "row-reverse", flexWrap: "wrap", alignItems: "flex-start" },
+});

@@ -1,8 +1,9 @@
 import fc from "fast-check";
 
+import { bookmarkAt } from "@/test/support/bookmarkRows";
 import { button, expect, test } from "@/test/support/browser";
 import { seedBrowser } from "@/test/support/browserData";
-import { ayah, bookmarkAt, expectAtTop, scrollDownTo, storedPlaces } from "@/test/support/readerPage";
+import { ayah, expectAtTop, scrollDownTo, storedPlaces } from "@/test/support/readerPage";
 import { AYAH_COUNT, formatPlace, fromAyahIndex } from "@/utils/quran/places";
 import { SURAHS } from "@/utils/quran/surahs";
 

@@ -1,7 +1,8 @@
+import { bookmarkAt } from "@/test/support/bookmarkRows";
 import { button, expect, expectAccessible, swipeLeft, test } from "@/test/support/browser";
 import { browserRows, seedBrowser } from "@/test/support/browserData";
 import { bundledText } from "@/test/support/bundledText";
-import { ayah, bookmarkAt, expectAtTop, storedPlaces } from "@/test/support/readerPage";
+import { ayah, expectAtTop, storedPlaces } from "@/test/support/readerPage";
 import { WORD_BOX_HEIGHT } from "@/utils/quran/metrics";
 import { wordAlone } from "@/utils/quran/tashkeel";
 

@@ -34,11 +34,3 @@ export async function scrollDownTo(page, place: string) {
     expect(Math.abs(distance)).toBeLessThanOrEqual(1);
   }).toPass({ intervals: [300], timeout: 60_000 });
 }
-
-export const bookmarkAt = (surah: number, ayah: number, note = "") => ({
-  id: `${surah}:${ayah}`,
-  surah,
-  ayah,
-  note,
-  createdAt: "2026-01-01T00:00:00.000Z",
-});
