@@ -1,6 +1,6 @@
 import { type PropsWithChildren, useDeferredValue } from "react";
 
-/** Leaves what lies below the fold out of a screen's first frame, so that the screen opens at once. */
+/** Leaves a long list, or what lies below the fold, out of a screen's first frame, so that it opens at once. */
 export function BelowFold({ children }: PropsWithChildren) {
   return useDeferredValue(true, false) ? children : null;
 }

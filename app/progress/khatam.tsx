@@ -1,3 +1,4 @@
+import { BelowFold } from "@/components/BelowFold";
 import { Page } from "@/components/Page";
 import { SurahShares } from "@/components/progress/SurahShares";
 import { khatamStrings } from "@/constants/strings/khatam";
@@ -6,7 +7,9 @@ import { useStrings } from "@/hooks/useStrings";
 export default function KhatamRoute() {
   return (
     <Page title={useStrings(khatamStrings).title} scroll={false}>
-      <SurahShares />
+      <BelowFold>
+        <SurahShares />
+      </BelowFold>
     </Page>
   );
 }

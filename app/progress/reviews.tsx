@@ -1,3 +1,4 @@
+import { BelowFold } from "@/components/BelowFold";
 import { Page } from "@/components/Page";
 import { RecentReviews } from "@/components/progress/RecentReviews";
 import { progressStrings } from "@/constants/strings/progress";
@@ -6,7 +7,9 @@ import { useStrings } from "@/hooks/useStrings";
 export default function RecentReviewsRoute() {
   return (
     <Page title={useStrings(progressStrings).recentReviews}>
-      <RecentReviews />
+      <BelowFold>
+        <RecentReviews />
+      </BelowFold>
     </Page>
   );
 }

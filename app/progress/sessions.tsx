@@ -1,3 +1,4 @@
+import { BelowFold } from "@/components/BelowFold";
 import { Page } from "@/components/Page";
 import { SessionHistory } from "@/components/progress/SessionHistory";
 import { progressStrings } from "@/constants/strings/progress";
@@ -6,7 +7,9 @@ import { useStrings } from "@/hooks/useStrings";
 export default function SessionsRoute() {
   return (
     <Page title={useStrings(progressStrings).history} scroll={false}>
-      <SessionHistory />
+      <BelowFold>
+        <SessionHistory />
+      </BelowFold>
     </Page>
   );
 }

@@ -1,3 +1,4 @@
+import { BelowFold } from "@/components/BelowFold";
 import { Page } from "@/components/Page";
 import { SavedWordList } from "@/components/progress/SavedWordList";
 import { progressStrings } from "@/constants/strings/progress";
@@ -6,7 +7,9 @@ import { useStrings } from "@/hooks/useStrings";
 export default function SavedWordsRoute() {
   return (
     <Page title={useStrings(progressStrings).savedWords} scroll={false}>
-      <SavedWordList />
+      <BelowFold>
+        <SavedWordList />
+      </BelowFold>
     </Page>
   );
 }

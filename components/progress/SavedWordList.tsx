@@ -49,6 +49,8 @@ function SearchableWords({ onOpen }: { onOpen: (place: WordPlace) => void }) {
         ListEmptyComponent={<Guidance icon="search" title={t.noMatch} detail={t.noMatchDetail} />}
         // Otherwise a first row that is put back would land out of sight, above the others.
         maintainVisibleContentPosition={{ disabled: true }}
+        // Rows that swipe are costly to make, so only one waits beyond the edge.
+        drawDistance={75}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
       />
