@@ -8,7 +8,7 @@ import { findPlaces } from "@/utils/search/places";
 export function matchSavedWords(words: readonly SavedWord[], typed: string): readonly SavedWord[] {
   if (!typed.trim()) return words;
   const pattern = arabicPattern(typed);
-  const { found } = findPlaces(typed, { guess: !pattern });
+  const { found } = findPlaces(typed, pattern ? "whole" : "guess");
   const isInPlace = (word: SavedWord) =>
     found.some(({ kind, place }) => {
       if (kind === "juz") return juzOf(word) === juzOf(place);
