@@ -1,15 +1,16 @@
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useState } from "react";
+import { type LayoutChangeEvent, StyleSheet, useWindowDimensions, View } from "react-native";
 import Svg, { Rect } from "react-native-svg";
 
 import { Copy } from "@/components/Copy";
 import { Tappable } from "@/components/Tappable";
 import { radius } from "@/constants/layout";
 import { khatamStrings } from "@/constants/strings/khatam";
+import { typeScale } from "@/constants/type";
 import { useFormat } from "@/hooks/useFormat";
 import { usePalette } from "@/hooks/usePalette";
 import { useStrings } from "@/hooks/useStrings";
 import type { AyahPlace } from "@/types/quran";
-import { clamp } from "@/utils/clamp";
 import type { Share } from "@/utils/coverage";
 
 /** The margin around each cell, as a part of its side. */
@@ -30,8 +31,11 @@ export function KhatamGrid({ juz, onOpen }: { juz: Share[]; onOpen: (place: Ayah
   const t = useStrings(khatamStrings);
   const format = useFormat();
   const palette = usePalette();
-  const { width, fontScale } = useWindowDimensions();
-  const columns = columnsIn(width / fontScale);
+  // Measured on a cell, because a browser does not report enlarged text.
+  const [textScale, setTextScale] = useState(1);
+  const measure = ({ nativeEvent }: LayoutChangeEvent) =>
+    setTextScale(Math.max(1, Math.floor(nativeEvent.layout.height) / typeScale.tag.lineHeight));
+  const columns = columnsIn(useWindowDimensions().width / textScale);
   const across = (cells: number) => `${(100 * cells) / columns}%`;
   const down = (cells: number) => `${(100 * cells * columns) / juz.length}%`;
   const rows = Array.from({ length: juz.length / columns }, (_, row) => row * columns);
@@ -55,7 +59,7 @@ export function KhatamGrid({ juz, onOpen }: { juz: Share[]; onOpen: (place: Ayah
         </Svg>
       </View>
       {rows.map((start) => (
-        <View key={start} style={[styles.row, { height: ROW_HEIGHT * clamp(fontScale, { min: 1, max: 2 }) }]}>
+        <View key={start} style={[styles.row, { height: ROW_HEIGHT * textScale }]}>
           {juz.slice(start, start + columns).map(({ percent, resumeAt }, column) => (
             <Tappable
               key={column}
@@ -63,7 +67,11 @@ export function KhatamGrid({ juz, onOpen }: { juz: Share[]; onOpen: (place: Ayah
               onPress={() => onOpen(resumeAt)}
               style={styles.cell}
             >
-              <Copy kind="tag" tone={shadeOf(percent).tone}>
+              <Copy
+                kind="tag"
+                tone={shadeOf(percent).tone}
+                onLayout={start + column === 0 ? measure : undefined}
+              >
                 {start + column + 1}
               </Copy>
               {percent > 0 && percent < 100 && (

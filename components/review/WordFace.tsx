@@ -9,11 +9,12 @@ import { Surface } from "@/components/Surface";
 import { GUTTER } from "@/constants/layout";
 import { reviewStrings } from "@/constants/strings/review";
 import { sessionStrings } from "@/constants/strings/session";
+import { useIsLowWindow } from "@/hooks/useIsLowWindow";
 import { usePreference } from "@/hooks/useStore";
 import { useStrings } from "@/hooks/useStrings";
 import { loneWordSize } from "@/utils/quran/metrics";
 
-const LARGEST_WORD = 60;
+const LARGEST_WORD = { upright: 60, low: 38 };
 
 /** The word on its own, at the level that the learner tries it at. */
 export function WordFace({ wordText }: { wordText: string }) {
@@ -21,7 +22,8 @@ export function WordFace({ wordText }: { wordText: string }) {
   const { tashkeel, levels } = useStrings(sessionStrings);
   const [level, setLevel] = usePreference("reviewTashkeel");
   const [showsMarks, setShowsMarks] = useState(false);
-  const size = Math.min(LARGEST_WORD, loneWordSize(useWindowDimensions().width - 4 * GUTTER));
+  const largest = useIsLowWindow() ? LARGEST_WORD.low : LARGEST_WORD.upright;
+  const size = Math.min(largest, loneWordSize(useWindowDimensions().width - 4 * GUTTER));
   return (
     <Surface style={styles.face}>
       <View style={styles.word}>

@@ -72,6 +72,16 @@ test("average pace is weighted by words, and leaves out sessions that the audio 
   }
 });
 
+test("a word that falls due while Progress is hidden is counted on return", async () => {
+  await openWith("/progress", { savedWords: [wordDueAt("1:2:0", NOON), wordDueAt("1:2:1", NOON)] });
+  for (const name of ["Review", "Again"]) await press(name);
+  await pass(1000);
+  await press("Familiar");
+  await pass(10 * MINUTE_MS);
+  await press("Back");
+  expectFigures({ due: 1 });
+});
+
 test.each([
   ["/progress", "Juz 2, 2% read"],
   ["/progress/khatam", /Al-Baqarah/],
