@@ -14,6 +14,7 @@ import { useServices } from "@/contexts/ServicesContext";
 import { ToastProvider } from "@/contexts/ToastProvider";
 import { useFontsSettled } from "@/hooks/useFontsSettled";
 import { usePalette } from "@/hooks/usePalette";
+import { afterDrawing } from "@/services/afterDrawing";
 
 // A screen that throws is replaced in place, with the navigator alive. The second boundary is for this layout.
 export const unstable_settings = { screenErrorBoundary: CrashScreen };
@@ -27,7 +28,7 @@ function Screens() {
   const { quranText } = useServices();
   useEffect(() => {
     hide();
-    void quranText.load();
+    return afterDrawing(() => void quranText.load());
   }, [quranText]);
   return (
     <RecitationProvider>
