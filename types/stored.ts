@@ -14,10 +14,12 @@ export const storedTableSchema = z.object({
   sealed: z.optional(z.unknown()),
 });
 
-export const sealedSchema = z.object({
-  pages: countField,
-  days: z.record(localDateField, z.array(z.number())),
-});
+export const sealedSchema = z.compile(
+  z.object({
+    pages: countField,
+    days: z.record(localDateField, z.array(z.number())),
+  }),
+);
 
 /** What a backup of any version, past or future, begins with. */
 export const backupHeaderSchema = z.object({
