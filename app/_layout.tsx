@@ -36,7 +36,8 @@ function Screens() {
         <Stack.Screen name="(tabs)" />
         <Stack.Screen name="session/recognition" options={AT_ONCE} />
         <Stack.Screen name="session/guided" options={AT_ONCE} />
-        <Stack.Screen name="today" options={AT_ONCE} />
+        {/* Two of these would both move the one practice. */}
+        <Stack.Screen name="today" dangerouslySingular options={AT_ONCE} />
       </Stack>
       <ToastHost />
       <ReminderKeeper />

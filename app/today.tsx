@@ -1,11 +1,11 @@
-import { Redirect } from "expo-router";
+import { Redirect, useLocalSearchParams } from "expo-router";
 
 import { TextGate } from "@/components/quran/TextGate";
 import { PracticeStep } from "@/components/today/PracticeStep";
 import { PracticeSummary } from "@/components/today/PracticeSummary";
 import { useOpenPractice } from "@/hooks/routine/useOpenPractice";
 
-export default function TodayRoute() {
+function OpenPractice() {
   const practice = useOpenPractice();
   if (!practice) return <Redirect href="/" />;
   return (
@@ -17,4 +17,10 @@ export default function TodayRoute() {
       )}
     </TextGate>
   );
+}
+
+export default function TodayRoute() {
+  // A reminder names the day of its tap, so that a screen left open since yesterday starts afresh.
+  const { day } = useLocalSearchParams<{ day?: string }>();
+  return <OpenPractice key={day} />;
 }

@@ -57,7 +57,8 @@ export const routineSlice = createSlice({
     pacedStepReported(routine, { payload }: PayloadAction<StepReport>) {
       const { practice } = routine;
       // A session reports once more as it leaves the screen, when another step or practice may have begun.
-      if (practice?.step !== payload.step || !spanHolds(practice.passage, payload.place)) return;
+      if (practice?.date !== payload.date || practice.step !== payload.step) return;
+      if (!spanHolds(practice.passage, payload.place)) return;
       routine.practice = advancePractice(practice, payload);
       if (payload.step === "guided") {
         routine.nextPlace = payload.finished ? ayahAfter(payload.place) : ayahOf(payload.place);

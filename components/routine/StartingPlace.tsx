@@ -7,6 +7,7 @@ import { routineStrings } from "@/constants/strings/routine";
 import { useAppDispatch, useAppSelector } from "@/hooks/useStore";
 import { useStrings } from "@/hooks/useStrings";
 import { startingPlaceChosen } from "@/store/routine";
+import { sameAyah } from "@/utils/quran/places";
 
 import { PlaceChoice } from "./PlaceChoice";
 import { Question } from "./Question";
@@ -21,10 +22,12 @@ export function StartingPlace({ stepLabel, onBack, onDone }: Props) {
   const t = useStrings(routineStrings);
   const { done } = useStrings(commonStrings);
   const dispatch = useAppDispatch();
-  const [place, setPlace] = useState(useAppSelector((state) => state.routine.nextPlace));
+  const stored = useAppSelector((state) => state.routine.nextPlace);
+  const [place, setPlace] = useState(stored);
 
   function confirm() {
-    dispatch(startingPlaceChosen(place));
+    // This plans a practice under way again, which the set-up's new pace and length need in any case.
+    if (stepLabel || !sameAyah(place, stored)) dispatch(startingPlaceChosen(place));
     onDone();
   }
 

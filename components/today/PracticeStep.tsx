@@ -27,7 +27,8 @@ export function PracticeStep({ step, practice }: { step: StepName; practice: Dai
     );
   }
 
-  const report = (result: SessionResult) => dispatch(pacedStepReported({ ...result, step }));
+  const report = (result: SessionResult) =>
+    dispatch(pacedStepReported({ ...result, step, date: atStart.date }));
   const end = (result: SessionResult) => {
     report(result);
     if (!result.finished) goHome();

@@ -9,6 +9,7 @@ import { useAppSelector } from "@/hooks/useStore";
 import { useStrings } from "@/hooks/useStrings";
 import { useToast } from "@/hooks/useToast";
 import type { Reminders } from "@/services/reminders";
+import { toLocalDate } from "@/utils/localDate";
 import { reminderTimes } from "@/utils/routine/reminderTimes";
 
 import { useReminderWording } from "./useReminderWording";
@@ -33,7 +34,7 @@ export function usePendingReminders(reminders: Reminders) {
   useEffect(() => update(), [reminder, practisedToday, lastSeen, wording.body]);
 
   useEffect(() => {
-    const listening = reminders.onTap(() => router.navigate("/today"));
+    const listening = reminders.onTap(() => router.navigate(`/today?day=${toLocalDate(clock.now())}`));
     return () => void listening.then((stop) => stop());
-  }, [reminders]);
+  }, [reminders, clock]);
 }

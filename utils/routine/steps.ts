@@ -1,7 +1,7 @@
 import { PRACTICE_STEPS } from "@/constants/routine";
 import type { SessionPlan, SessionResult } from "@/types/practice";
 import type { DailyPractice } from "@/types/routine";
-import { MINUTE_MS } from "@/utils/localDate";
+import { type LocalDate, MINUTE_MS } from "@/utils/localDate";
 import { toWordOffset, wordCountIn } from "@/utils/quran/words";
 import { SHORTEST_SESSION_MS } from "@/utils/session/result";
 
@@ -14,6 +14,7 @@ export interface StepReport extends Pick<
   SessionResult,
   "startAt" | "finished" | "place" | "wordsShown" | "elapsedMs" | "last"
 > {
+  date: LocalDate;
   step: "drill" | "guided";
 }
 

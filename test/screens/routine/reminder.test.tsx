@@ -4,6 +4,7 @@ import { Platform } from "react-native";
 
 import { press } from "@/test/screens/session/steps";
 import { pass, setAppState } from "@/test/support/renderApp";
+import { formatWordPlace } from "@/utils/quran/words";
 
 import { MORNING, openAt, passSeconds } from "./learner";
 
@@ -72,6 +73,24 @@ test("a tap opens today's practice, and practising drops today's reminder", asyn
   expect(screen.getByTestId("drill-word")).toBeOnTheScreen();
   await passSeconds(6);
   expect(phone.pending[0]).toBe(new Date(2027, 2, 11, 20).getTime());
+});
+
+test.each([
+  ["its drill", 3, "114:1"],
+  ["its Summary", 22, "1:1"],
+])("a tap begins today's practice when yesterday's was left on %s", async (_, seconds, place) => {
+  const { phone, rows } = await openAt("/today", {
+    routine: { ...AT_EIGHT.routine, nextPlace: { surah: 114, ayah: 1 } },
+  });
+  await passSeconds(seconds);
+  await setAppState("background");
+  jest.setSystemTime(new Date(2027, 2, 11, 20));
+  await setAppState("active");
+  await act(async () => phone.tap());
+  await pass();
+  expect(screen.getAllByTestId("drill-word", { includeHiddenElements: true })).toHaveLength(1);
+  const [{ practice }] = rows("routine");
+  expect([practice.date, formatWordPlace(practice.place)]).toEqual(["2027-03-11", `${place}:0`]);
 });
 
 test("Reset clears the routine and its reminders", async () => {
