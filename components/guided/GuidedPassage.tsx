@@ -56,7 +56,7 @@ export function GuidedPassage({ runner, span, showsLight, onWordPress, ref }: Pr
           />
         )}
         showsVerticalScrollIndicator={false}
-        onLoad={follow}
+        onCommitLayoutEffect={follow}
         onScrollBeginDrag={letGo}
         onScroll={onScroll}
       />

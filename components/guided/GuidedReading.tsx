@@ -9,6 +9,7 @@ import { useRepeatPreferences } from "@/hooks/guided/useRepeatPreferences";
 import { useRun, useSession, type SessionProps } from "@/hooks/session/useSession";
 import { useSourceName } from "@/hooks/session/useSourceName";
 import { useHotkeys } from "@/hooks/useHotkeys";
+import { useIsCovered } from "@/hooks/useIsCovered";
 import { useStrings } from "@/hooks/useStrings";
 import type { WordPlace } from "@/types/quran";
 
@@ -24,6 +25,7 @@ export function GuidedReading(props: SessionProps) {
   const span = { first: track.at(0), last: track.at(track.length - 1) };
   const passage = useRef<PassageHandle>(null);
   const [lensPlace, setLensPlace] = useState<WordPlace | null>(null);
+  const isCovered = useIsCovered();
   useRepeatPreferences(runner);
 
   function toggle() {
@@ -59,13 +61,15 @@ export function GuidedReading(props: SessionProps) {
       }
       dock={<GuidedDock runner={runner} last={span.last} onToggle={toggle} onStep={step} />}
     >
-      <GuidedPassage
-        ref={passage}
-        runner={runner}
-        span={span}
-        showsLight={!lensPlace}
-        onWordPress={openLens}
-      />
+      {!isCovered && (
+        <GuidedPassage
+          ref={passage}
+          runner={runner}
+          span={span}
+          showsLight={!lensPlace}
+          onWordPress={openLens}
+        />
+      )}
       {lensPlace && <WordLens place={lensPlace} onClose={() => setLensPlace(null)} />}
     </Page>
   );

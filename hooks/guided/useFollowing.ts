@@ -8,7 +8,7 @@ import type { AyahPlace } from "@/types/quran";
 import { followScroll, type Band } from "@/utils/guided/followScroll";
 import { toAyahIndex } from "@/utils/quran/places";
 
-/** How long after the learner's last scroll the view goes back to the lit word. */
+/** How long after the learner's last scroll a running session goes back to the lit word. */
 const LET_GO_MS = 4000;
 /** Stands for the lit word while there is none yet. */
 const AYAH_OPENING: Band = { y: 0, height: 160 };
@@ -19,9 +19,11 @@ export function useFollowing(runner: SessionRunner, first: AyahPlace) {
   const reducesMotion = useReducedMotion();
   const listRef = useRef<FlashListRef<AyahPlace>>(null);
   const lit = useRef<{ passId: number; box: Band }>(undefined);
-  const scrolledAt = useRef(-Infinity);
+  const scrolledAt = useRef<number>(undefined);
 
-  const isLetGo = () => clock.monotonic() - scrolledAt.current < LET_GO_MS;
+  const isLetGo = () =>
+    scrolledAt.current !== undefined &&
+    (runner.getRun().status === "paused" || clock.monotonic() - scrolledAt.current < LET_GO_MS);
 
   function letGo() {
     scrolledAt.current = clock.monotonic();
@@ -32,6 +34,7 @@ export function useFollowing(runner: SessionRunner, first: AyahPlace) {
     const list = listRef.current;
     const ayah = list?.getLayout(toAyahIndex(place) - toAyahIndex(first));
     if (!list || !ayah || isLetGo()) return;
+    scrolledAt.current = undefined;
     const box = lit.current?.passId === pass.id ? lit.current.box : AYAH_OPENING;
     const view = { y: list.getAbsoluteLastScrollOffset(), height: list.getWindowSize().height };
     const move = followScroll(view, ayah, { y: ayah.y + box.y, height: box.height });
@@ -46,7 +49,7 @@ export function useFollowing(runner: SessionRunner, first: AyahPlace) {
 
   /** A press on a control shows that the learner has finished looking around. */
   function takeHold() {
-    scrolledAt.current = -Infinity;
+    scrolledAt.current = undefined;
     follow();
   }
 

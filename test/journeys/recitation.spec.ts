@@ -188,6 +188,24 @@ test("a downloaded surah plays with the network off after a relaunch, until the 
   await expectCached(page);
 });
 
+test("the Reader's player goes on from ayah to ayah, and stops at the surah's end", async ({
+  page,
+  context,
+}) => {
+  const host = await startAudioHost(context, 1);
+  const sounds = await watchSounds(page);
+  host.manner = "slow";
+  await page.goto("/reader/103");
+  await button(page, "Play from 103:1").click();
+  await button(page, "Pause recitation").click();
+  await expectAccessible(page);
+  host.recover();
+  await button(page, "Play recitation").click();
+  await expect(button(page, "Stop recitation")).toBeHidden();
+  expect((await sounds.events()).filter(({ type }) => type === "ended")).toHaveLength(4);
+  await expectCached(page, "001001", "103001", "103002", "103003");
+});
+
 test("a file that the system deleted is fetched again", async ({ page, context }) => {
   await startAudioHost(context, 0.6);
   await playInLens(page);

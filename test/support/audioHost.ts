@@ -55,7 +55,6 @@ export async function startAudioHost(context: BrowserContext, clipSeconds: numbe
 
   const host = {
     manner: "up" as HostManner,
-    clipBytes: clip.length,
     /** The path of each request, in order. */
     requests: [] as string[],
     recover() {

@@ -1,3 +1,6 @@
+import { juzSpan } from "@/utils/quran/juz";
+import { ayahsIn } from "@/utils/quran/places";
+
 import { createRig, wait } from "./rig";
 
 beforeEach(() => jest.useFakeTimers());
@@ -125,6 +128,19 @@ test("a new recital, or the system, interrupts the one that is playing", async (
   rig.world.held = true;
   await wait(1000);
   expect([first.events, second.events]).toEqual([["interrupted"], ["interrupted"]]);
+});
+
+test("the 300th ayah in a row plays like the first, and leaves nothing running", async () => {
+  const rig = createRig();
+  rig.world.clipMs = 100;
+  const outcomes = [];
+  for (const { surah, ayah } of ayahsIn(juzSpan(30)).slice(0, 300)) {
+    const { events } = rig.play(surah, ayah);
+    await wait(120);
+    outcomes.push(...events);
+  }
+  expect(outcomes).toEqual(Array(300).fill("ended"));
+  expect([rig.world.sounding.size, jest.getTimerCount()]).toEqual([0, 0]);
 });
 
 test("a stopped recital reports nothing more", async () => {
