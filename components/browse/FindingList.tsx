@@ -9,19 +9,20 @@ import { GUTTER, space } from "@/constants/layout";
 import { browseStrings } from "@/constants/strings/browse";
 import { openFinding } from "@/hooks/reader/openReader";
 import { useMissingPlace } from "@/hooks/reader/useMissingPlace";
+import { useSearch } from "@/hooks/reader/useSearch";
 import { useFormat } from "@/hooks/useFormat";
 import { useStrings } from "@/hooks/useStrings";
-import type { Findings } from "@/types/search";
 import { surahAt } from "@/utils/quran/surahs";
 import { surahFinding } from "@/utils/search/places";
 
 import { FindingRows } from "./FindingRows";
 
 /** What a search found, or why it found nothing. */
-export function FindingList({ findings: { found, missing } }: { findings: Findings }) {
+export function FindingList({ query }: { query: string }) {
   const t = useStrings(browseStrings);
   const format = useFormat();
   const explain = useMissingPlace();
+  const { found, missing } = useSearch()(query);
 
   if (found.length > 0) {
     const count = (

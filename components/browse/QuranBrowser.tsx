@@ -4,11 +4,9 @@ import { StyleSheet, View } from "react-native";
 import { SearchField } from "@/components/reader/SearchField";
 import { GUTTER, space } from "@/constants/layout";
 import { browseStrings } from "@/constants/strings/browse";
-import { useTextLoad } from "@/hooks/quran/useQuranText";
 import { openFinding } from "@/hooks/reader/openReader";
-import { usePreference } from "@/hooks/useStore";
+import { useSearch } from "@/hooks/reader/useSearch";
 import { useStrings } from "@/hooks/useStrings";
-import { searchQuran } from "@/utils/search/searchQuran";
 
 import { Contents } from "./Contents";
 import { FindingList } from "./FindingList";
@@ -19,11 +17,10 @@ export function QuranBrowser() {
   const [typed, setTyped] = useState("");
   // The key shows in the field first, and the search follows.
   const query = useDeferredValue(typed).trim();
-  const [language] = usePreference("transLang");
-  const { text } = useTextLoad();
+  const search = useSearch();
 
   function openFirst() {
-    const [first] = searchQuran(typed, text, language).found;
+    const [first] = search(typed).found;
     if (first) openFinding(first);
   }
 
@@ -39,7 +36,7 @@ export function QuranBrowser() {
           onSubmitEditing={openFirst}
         />
       </View>
-      {query ? <FindingList key={query} findings={searchQuran(query, text, language)} /> : <Contents />}
+      {query ? <FindingList key={query} query={query} /> : <Contents />}
     </>
   );
 }

@@ -1,6 +1,7 @@
 import { memo, type Ref } from "react";
-import { StyleSheet, Text, type TextStyle } from "react-native";
+import { StyleSheet, Text, View } from "react-native";
 
+import type { WordLook } from "@/hooks/quran/useWordLooks";
 import type { TashkeelLevel } from "@/types/quran";
 import { padded } from "@/utils/quran/metrics";
 import { atTashkeel } from "@/utils/quran/tashkeel";
@@ -21,7 +22,7 @@ interface Props {
    * its vowels, so a tap reaches the word whose letters it is on.
    */
   layer?: number;
-  look: TextStyle;
+  look: WordLook;
   testID?: string;
   onPress?: (index: number) => void;
   onLongPress?: () => void;
@@ -31,7 +32,7 @@ interface Props {
 /** One Text and no hooks: a screen of ayahs holds hundreds of these. */
 export const WordBox = memo(function WordBox(props: Props) {
   const { word, level = 1, index = 0, layer = 1, look, onPress, ...text } = props;
-  return (
+  const box = (
     <Text
       {...text}
       accessible={false}
@@ -39,9 +40,17 @@ export const WordBox = memo(function WordBox(props: Props) {
       allowFontScaling={false}
       suppressHighlighting
       onPress={onPress && (() => onPress(index))}
-      style={[arabicFace, look, LAYERS[layer]]}
+      style={[arabicFace, look.text, LAYERS[layer]]}
     >
       {padded(atTashkeel(word, level))}
     </Text>
+  );
+  if (!look.underline) return box;
+  // A text's own underline runs through the marks below the letters.
+  return (
+    <View style={LAYERS[layer]}>
+      <View testID={text.testID && `underline-${text.testID}`} style={look.underline} />
+      {box}
+    </View>
   );
 });

@@ -46,7 +46,7 @@ function KeptList({ surah, keeper, earlier, sounding, onWordPress, onPlay, onMor
       onCommitLayoutEffect={laidOut}
       onScroll={scrolled}
       {...(Platform.OS === "web"
-        ? { onTouchMove: release, onWheel: release }
+        ? { onPointerDown: release, onTouchMove: release, onWheel: release, onKeyDown: release }
         : { onScrollBeginDrag: release })}
       ListFooterComponent={<SurahEnd surah={surah} />}
       renderItem={({ item }) => (

@@ -7,6 +7,7 @@ import { surahAt } from "@/utils/quran/surahs";
 export function useSurahSummary(surah: number) {
   const t = useStrings(quranStrings);
   const language = useLanguage();
-  const { meaning, ayahCount } = surahAt(surah);
-  return `${meaning[language]} · ${t.ayahs(ayahCount).replace(" ", "\u00a0")}`;
+  const { nameTranslit, meaning, ayahCount } = surahAt(surah);
+  const length = t.ayahs(ayahCount).replace(" ", "\u00a0");
+  return meaning[language] === nameTranslit ? length : `${meaning[language]} · ${length}`;
 }

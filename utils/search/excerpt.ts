@@ -2,8 +2,8 @@ import type { PassageFinding } from "@/types/search";
 
 type Stretch = [from: number, to: number];
 
-/** In words: enough to recognise the ayah, in about two lines of a phone. */
-const ARABIC_CONTEXT = { before: 2, length: 7 };
+/** In words: enough to recognise the ayah, in a line or three of a phone. */
+const ARABIC_CONTEXT = { before: 2, length: 6 };
 const LATIN_CONTEXT = { before: 6, length: 18 };
 
 /** Which words of a line hold the match, and which to show around them. Each stretch ends before its `to`. */

@@ -53,7 +53,7 @@ export function findPassages(typed: string, text: QuranText, language: Language)
   const script = source === "ar" ? ARABIC : LATIN;
   const words = script.wordsOf(typed);
   const phrase = script.patternOf(typed, "g");
-  if (!phrase || words.join("").length < script.shortestQuery) return [];
+  if (!phrase || words.join("").replace(/\d/g, "").length < script.shortestQuery) return [];
 
   // The longest word is likely the rarest, and so rules an ayah out soonest.
   const separately = [...new Set(words)]
