@@ -12,8 +12,6 @@
       body,
       #root {
         height: 100%;
-        /* Otherwise a sideways swipe on a row goes back in history. */
-        overscroll-behavior: none;
       }
       html {
         color-scheme: light dark;

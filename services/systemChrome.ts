@@ -12,6 +12,8 @@ export function matchSystemChrome(theme: Scheme | "system", scheme: Scheme, lang
   if (Platform.OS === "web") {
     document.documentElement.lang = language;
     document.documentElement.style.colorScheme = scheme;
+    // Otherwise a sideways swipe on a row goes back in history.
+    for (const { style } of [document.documentElement, document.body]) style.overscrollBehavior = "none";
   } else {
     Appearance.setColorScheme(theme === "system" ? "unspecified" : theme);
   }
