@@ -43,11 +43,12 @@ function Sitting({ Body, plan: asked, onEnd }: SittingProps) {
 function SittingWhenReady(props: SittingProps) {
   const { modes } = useStrings(sessionStrings);
   const { text } = useTextLoad();
-  // Picking a word set can go through the whole text, so the page answers the tap first.
-  const hasAnswered = useDeferredValue(true, isTextSource(props.plan.source));
+  const { mode, source } = props.plan;
+  // Laying out a passage or picking a word set takes a while, so the page answers the tap first.
+  const hasAnswered = useDeferredValue(true, mode === "recognition" && isTextSource(source));
   if (text && hasAnswered) return <Sitting {...props} />;
   return (
-    <Page title={modes[props.plan.mode]}>
+    <Page title={modes[mode]}>
       <TextGate />
     </Page>
   );
