@@ -1,6 +1,7 @@
 import { useState } from "react";
 
 import { REREAD_ROUNDS } from "@/constants/routine";
+import { DOUBLE_TAP_MS } from "@/constants/touch";
 import { useServices } from "@/contexts/ServicesContext";
 import { useAppDispatch } from "@/hooks/useStore";
 import { firstReadingTimed } from "@/store/readingWeeks";
@@ -12,8 +13,6 @@ import { ayahAfter } from "@/utils/routine/passages";
 import type { TimeDoubt, TimedPassage } from "@/utils/routine/selfTimed";
 
 import { useKeepReading } from "./useKeepReading";
-
-const SECOND_TAP_MS = 400;
 
 /** Three readings of one passage, the first already under way. Each is stored as it ends. */
 export function useRereading() {
@@ -56,6 +55,6 @@ export function useRereading() {
     toggleWord,
     finish,
     /** The next button takes the place of the one that ends a reading, so a double tap would press both. */
-    isDoubleTap: () => clock.monotonic() - finishedAt < SECOND_TAP_MS,
+    isDoubleTap: () => clock.monotonic() - finishedAt < DOUBLE_TAP_MS,
   };
 }
