@@ -1,7 +1,7 @@
 import type { LocalDate } from "@/utils/localDate";
 
 /** Sums for each day. What each position in the list counts is up to the table. */
-export type DayTallies = Record<LocalDate, number[]>;
+type DayTallies = Record<LocalDate, number[]>;
 
 /** A table that grows without end: its newest rows, and a summary of those sealed into pages. */
 export interface PagedTable<Row> {

@@ -1,5 +1,7 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { router } from "expo-router";
 
+import { systemClock } from "@/services/clock";
 import { encodeBackup } from "@/store/persistence/backupFile";
 import { createStandInStorage, failing, fileHolding, type StandInStorage } from "@/test/standIns/storage";
 import { learnerOf, NOW } from "@/test/support/learnerData";
@@ -67,18 +69,33 @@ test.each([
   expect(screen.getByTestId("saved-count")).toHaveTextContent(/^4/);
 });
 
-test("an error while drawing a screen leads back Home", async () => {
-  jest.spyOn(console, "error").mockImplementation(() => {});
-  const services = createTestServices();
-  const broken = jest.spyOn(services.quranText, "getState").mockImplementation(() => {
+describe("an error while drawing leads back Home", () => {
+  const throwing = () => {
     throw new Error("Cannot draw");
+  };
+  beforeEach(() => jest.spyOn(console, "error").mockImplementation(() => {}));
+  afterEach(() => jest.mocked(console.error).mockRestore());
+
+  async function expectWayHome(broken: jest.SpyInstance) {
+    expect(screen.getByText("Something went wrong")).toBeOnTheScreen();
+    broken.mockRestore();
+    await press("Go to Home");
+    expect(screen.getByRole("tab", { name: "Home", selected: true })).toBeOnTheScreen();
+  }
+
+  test.each(["/progress", "/review"])("from %s", async (link) => {
+    const { services } = await renderApp("/", createTestServices({ storage, clock: { ...systemClock } }));
+    const broken = jest.spyOn(services.clock, "now").mockImplementation(throwing);
+    await act(async () => router.navigate(link));
+    await expectWayHome(broken);
   });
-  await renderApp("/reader/1", services);
-  expect(screen.getByText("Something went wrong")).toBeOnTheScreen();
-  broken.mockRestore();
-  jest.mocked(console.error).mockRestore();
-  await press("Go to Home");
-  expect(screen.getByTestId("streak-count")).toBeOnTheScreen();
+
+  test("from the root layout", async () => {
+    const services = Object.defineProperty(createTestServices(), "storage", { get: () => storage });
+    const broken = jest.spyOn(services, "storage", "get").mockImplementation(throwing);
+    await renderApp("/settings", services);
+    await expectWayHome(broken);
+  });
 });
 
 test("Save a backup hands over one dated file, and Settings shows its date", async () => {
