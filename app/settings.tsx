@@ -21,11 +21,13 @@ export default function SettingsRoute() {
       <AppearanceSection />
       <Section title={t.reading}>
         <MeaningSettings />
-        <RowGroup>
-          <ControlRow>
-            <ArabicSizeField />
-          </ControlRow>
-        </RowGroup>
+        <BelowFold>
+          <RowGroup>
+            <ControlRow>
+              <ArabicSizeField />
+            </ControlRow>
+          </RowGroup>
+        </BelowFold>
       </Section>
       <BelowFold>
         <Section title={t.sessions}>

@@ -1,7 +1,7 @@
 import { dayNumber, type LocalDate, shiftDate } from "@/utils/localDate";
 
 /** A month as "YYYY-MM". */
-export type Month = string;
+type Month = string;
 
 export const monthOf = (date: LocalDate): Month => date.slice(0, 7);
 

@@ -1,3 +1,4 @@
+import { BelowFold } from "@/components/BelowFold";
 import { Notice } from "@/components/Notice";
 import { Page } from "@/components/Page";
 import { MonthCalendar } from "@/components/progress/MonthCalendar";
@@ -13,8 +14,10 @@ export default function CalendarRoute() {
       <Surface>
         <StreakFigures />
       </Surface>
-      <MonthCalendar />
-      <Notice text={t.rule} />
+      <BelowFold>
+        <MonthCalendar />
+        <Notice text={t.rule} />
+      </BelowFold>
     </Page>
   );
 }

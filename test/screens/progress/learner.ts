@@ -1,7 +1,7 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { createStandInStorage } from "@/test/standIns/storage";
-import { pass, renderApp } from "@/test/support/renderApp";
+import { renderApp } from "@/test/support/renderApp";
 import { type GivenTables, storedRows } from "@/test/support/storedData";
 import { createTestServices } from "@/test/support/testServices";
 
@@ -14,11 +14,6 @@ export async function openWith(link: string, tables: GivenTables = {}, { now = N
   const services = createTestServices({ locale, storage: createStandInStorage(tables) });
   const app = await renderApp(link, services);
   return Object.assign(app, { stored: (table) => storedRows(services.storage, table) });
-}
-
-export async function press(name: string | RegExp, role = "button") {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await pass(1);
 }
 
 export function expectFigures(figures: Record<string, number | string>) {

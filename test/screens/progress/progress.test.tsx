@@ -1,10 +1,11 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { firstAyahsRead, sessionAt, wordDueAt } from "@/test/support/learnerRows";
+import { press } from "@/test/screens/session/steps";
 import { pass, setAppState } from "@/test/support/renderApp";
 import { travelTo } from "@/test/support/timeZone";
 import { DAY_MS, MINUTE_MS } from "@/utils/localDate";
-import { expectFigures, NOON, openWith, press } from "./learner";
+import { expectFigures, NOON, openWith } from "./learner";
 
 test("check 11: a session yesterday and a review today make a streak of 2", async () => {
   await openWith("/progress", {

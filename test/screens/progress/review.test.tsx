@@ -2,10 +2,11 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 
 import { wordDueAt } from "@/test/support/learnerRows";
+import { press } from "@/test/screens/session/steps";
 import { pass } from "@/test/support/renderApp";
 import { DAY_MS, MINUTE_MS } from "@/utils/localDate";
 import { atTashkeel } from "@/utils/quran/tashkeel";
-import { expectFigures, NOON, openWith, press } from "./learner";
+import { expectFigures, NOON, openWith } from "./learner";
 
 const [recent, overdue] = [wordDueAt("1:2:0", NOON - MINUTE_MS), wordDueAt("112:2:1", NOON - DAY_MS)];
 const DRILL = "/session/recognition?source=surah:1&wpm=40";

@@ -3,9 +3,10 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { heavyLearner } from "@/dev/heavyLearner";
 import { bundledText } from "@/test/support/bundledText";
 import { wordDueAt } from "@/test/support/learnerRows";
+import { press } from "@/test/screens/session/steps";
 import { pass, renderApp } from "@/test/support/renderApp";
 import { MINUTE_MS } from "@/utils/localDate";
-import { expectFigures, NOON, openWith, press } from "./learner";
+import { expectFigures, NOON, openWith } from "./learner";
 
 const type = (text: string) => fireEvent.changeText(screen.getByLabelText(/^(Type|Saisissez)/), text);
 
