@@ -5,5 +5,4 @@ export const ayahRepeatChoices = [1, 3, 5, 10, "untilTimeUp"] as const;
 
 export const highlightTimings = ["even", "wordLength"] as const;
 
-export type AyahRepeats = (typeof ayahRepeatChoices)[number];
 export type HighlightTiming = (typeof highlightTimings)[number];

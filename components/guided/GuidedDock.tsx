@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { Copy } from "@/components/Copy";
 import { Dock } from "@/components/recitation/Dock";
 import { OfflineNotice } from "@/components/recitation/OfflineNotice";
+import { PlayPause } from "@/components/recitation/PlayPause";
 import { RoundButton } from "@/components/RoundButton";
 import { SessionClock } from "@/components/session/SessionClock";
 import { space } from "@/constants/layout";
@@ -70,13 +71,7 @@ export function GuidedDock({ runner, last, onToggle, onStep }: Props) {
       />
       <View style={styles.transport}>
         <RoundButton icon="skip-back" label={t.previousAyah} disabled={isFirst} onPress={() => onStep(-1)} />
-        <RoundButton
-          kind="ink"
-          size={56}
-          icon={isPaused ? "play" : "pause"}
-          label={isPaused ? t.play : t.pause}
-          onPress={onToggle}
-        />
+        <PlayPause playing={!isPaused} labels={t} onPress={onToggle} />
         <RoundButton icon="skip-forward" label={t.nextAyah} disabled={isLast} onPress={() => onStep(1)} />
       </View>
       <RoundButton kind="sand" icon="sliders" label={t.options} onPress={openOptions} />

@@ -37,7 +37,7 @@ function PlayControl({ from, to, beside }: Props) {
         <Button
           kind="sand"
           icon={playing ? "pause" : "play"}
-          label={waiting ? t.loading : name}
+          label={waiting ? t.loadingBriefly : name}
           aria-label={name}
           disabled={unavailable}
           onPress={toggle}

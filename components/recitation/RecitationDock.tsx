@@ -14,6 +14,7 @@ import { formatNamedPlace } from "@/utils/quran/places";
 import { Dock } from "./Dock";
 import { OfflineDownloads } from "./OfflineDownloads";
 import { OfflineNotice } from "./OfflineNotice";
+import { PlayPause } from "./PlayPause";
 import { VoiceChoices } from "./VoiceChoices";
 
 /** The player bar for a `useRecitation`. It shows while an ayah is playing or paused. */
@@ -27,14 +28,7 @@ export function RecitationDock({ recitation }: { recitation: Recitation }) {
 
   return (
     <Dock status={unavailable && <OfflineNotice onRetry={retry} />}>
-      <RoundButton
-        kind="ink"
-        size={52}
-        icon={playing ? "pause" : "play"}
-        label={playing ? t.pause : t.play}
-        disabled={unavailable}
-        onPress={playing ? pause : resume}
-      />
+      <PlayPause playing={playing} labels={t} disabled={unavailable} onPress={playing ? pause : resume} />
       <View style={styles.wording}>
         <Copy kind="label">{formatNamedPlace(place)}</Copy>
         <Copy kind="caption" tone="second">
@@ -53,4 +47,4 @@ export function RecitationDock({ recitation }: { recitation: Recitation }) {
   );
 }
 
-const styles = StyleSheet.create({ wording: { flex: 1, paddingLeft: 4 } });
+const styles = StyleSheet.create({ wording: { flex: 1 } });

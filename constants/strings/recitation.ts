@@ -4,6 +4,7 @@ const en = {
   pause: "Pause recitation",
   stop: "Stop recitation",
   loading: "Loading the recitation…",
+  loadingBriefly: "Loading…",
   retrying: "The recitation did not load. Trying again…",
   offline: "Recitation needs an internet connection",
   options: "Recitation options",
@@ -35,10 +36,11 @@ const en = {
 
 const fr: typeof en = {
   title: "Récitation",
-  play: "Écouter la récitation",
-  pause: "Suspendre la récitation",
+  play: "Écouter",
+  pause: "Suspendre",
   stop: "Arrêter la récitation",
   loading: "Chargement de la récitation…",
+  loadingBriefly: "Patientez…",
   retrying: "La récitation ne s’est pas chargée. Nouvel essai…",
   offline: "La récitation nécessite une connexion Internet",
   options: "Options de récitation",

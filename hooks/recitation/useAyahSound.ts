@@ -53,6 +53,7 @@ export function useAyahSound(cue: SoundCue | null, playing: boolean, listeners: 
 
   const start = useEffectEvent((voice: { reciter: ReciterId; speed: number }) => {
     if (!cue) return undefined;
+    let retried = false;
     return player.play({
       ...voice,
       place: cue.place,
@@ -61,8 +62,15 @@ export function useAyahSound(cue: SoundCue | null, playing: boolean, listeners: 
       cachedOnly: gaveUp,
       onProgress: (point, durationMs) => onProgress(cue.id, point, durationMs),
       onStall: () => setStalled(true),
-      onRetry: () => toast.show(t.retrying),
-      onOver: (outcome) => onOver(outcome),
+      onRetry: () => {
+        retried = true;
+        toast.show(t.retrying);
+      },
+      onOver: (outcome) => {
+        // "Trying again" is no longer true, and would cover the offline message.
+        if (retried && outcome === "unavailable") toast.hide();
+        onOver(outcome);
+      },
     });
   });
 

@@ -9,7 +9,7 @@ import { parsePlace } from "@/utils/quran/places";
 const FORM = '{ "surah:ayah": [[startMs, endMs] for each word] }';
 const fileSchema = z.record(z.string(), z.array(z.tuple([z.number(), z.number()])));
 
-export interface TimedAyah {
+interface TimedAyah {
   surah: number;
   words: string[];
   times: [startMs: number, endMs: number][];

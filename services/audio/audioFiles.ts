@@ -1,4 +1,4 @@
-export interface Transfer {
+interface Transfer {
   signal: AbortSignal;
   /** Called whenever more of the file arrives. */
   onData(): void;

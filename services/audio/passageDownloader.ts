@@ -11,9 +11,9 @@ import type { AudioFiles } from "./audioFiles";
 
 const FILES_AT_ONCE = 3;
 
-export type DownloadFault = "overCap" | "diskFull" | "unreachable";
+type DownloadFault = "overCap" | "diskFull" | "unreachable";
 
-export interface PassageDownload {
+interface PassageDownload {
   span: AyahSpan;
   reciter: ReciterId;
   status: "running" | DownloadFault;

@@ -6,6 +6,9 @@ import { withBasmala } from "@/utils/recitation/playOrder";
 
 import { playAttempt, type AttemptResult, type PlayerParts } from "./playAttempt";
 
+/** A request repeated at once tends to fail the same way, and before the learner has read why. */
+const RETRY_PAUSE_MS = 1500;
+
 export interface RecitalPoint {
   part: "basmala" | "ayah";
   /** From 0 to 1 of that part's duration. */
@@ -54,6 +57,7 @@ async function playPart(parts: PlayerParts, recital: Recital, signal: AbortSigna
     if ((await parts.connection.seemsOffline()) || signal.aborted) return result;
     retried = true;
     recital.onRetry();
+    await new Promise((resolve) => setTimeout(resolve, RETRY_PAUSE_MS));
   }
 }
 

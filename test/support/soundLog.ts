@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 
-export interface SoundEvent {
+interface SoundEvent {
   type: "playing" | "ended";
   /** The file's name when streamed, such as "002255.mp3", or "cached". */
   file: string;

@@ -9,7 +9,7 @@ import { totalBytes } from "./eviction";
 /** With this many words cached, their real size is a better guide than the reciter's usual pace. */
 const WORDS_TO_MEASURE = 100;
 
-export interface OfflineShare {
+interface OfflineShare {
   ayahs: number;
   cachedAyahs: number;
   cachedBytes: number;

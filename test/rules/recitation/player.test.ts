@@ -40,7 +40,7 @@ test("each attempt gets 15 s, and there is one retry", async () => {
   const { events } = rig.play(1, 2);
   await wait(14_900);
   expect(events).toEqual([]);
-  await wait(15_000);
+  await wait(1500 + 15_000);
   expect(events).toEqual(["retry"]);
   await wait(200);
   expect(events).toEqual(["retry", "unavailable"]);
@@ -69,7 +69,7 @@ test("a retry goes on from where the stream broke", async () => {
   rig.world.host = "stalled";
   await wait(15_000);
   rig.world.host = "up";
-  await wait(2100);
+  await wait(1500 + 2100);
   expect(events).toEqual(["retry", "ended"]);
   expect(rig.world.played[1].from).toBeCloseTo(0.5, 1);
 });
@@ -93,7 +93,7 @@ test("a source that throws counts as a failed request", async () => {
     throw new Error("offline");
   };
   const { events } = rig.play(1, 2);
-  await wait(0);
+  await wait(1500);
   expect(events).toEqual(["retry", "unavailable"]);
 });
 

@@ -107,9 +107,9 @@ describe("listening along", () => {
     expect([lit(), screen.queryByText(RETRYING)]).toEqual([null, null]);
     await pass(1000);
     expect(screen.getByText(RETRYING)).toBeOnTheScreen();
-    await pass(14_700);
+    await pass(1500 + 14_700);
     expect(screen.getByText(OFFLINE)).toBeOnTheScreen();
-    expect(lit()).toBe("1:1:0");
+    expect([lit(), screen.queryByText(RETRYING)]).toEqual(["1:1:0", null]);
 
     app.world.host = "up";
     await press("Try again");
