@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 
+import { DOUBLE_TAP_MS } from "@/constants/touch";
 import { useServices } from "@/contexts/ServicesContext";
 import { useSavedWords } from "@/hooks/review/useSavedWords";
 import { useAppDispatch } from "@/hooks/useStore";
@@ -7,9 +8,6 @@ import { haptics } from "@/services/haptics";
 import { type RatingChange, ratingUndone, wordRated } from "@/store/reviewEvents";
 import { countDue, longestOverdue, nextDueTime } from "@/utils/due";
 import type { Rating } from "@/utils/schedule";
-
-/** The second half of a double tap must not land on whatever comes next. */
-const DOUBLE_TAP_MS = 400;
 
 export interface RoundOptions {
   /** The most ratings that the round asks for. */
