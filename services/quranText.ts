@@ -8,7 +8,7 @@ interface QuranTextState {
   failed: boolean;
 }
 
-export interface QuranTextLoader {
+interface QuranTextLoader {
   /** Begins the one load, or a new one after a failure. Resolves with nothing when it fails. */
   load(): Promise<QuranText | undefined>;
   getState(): QuranTextState;

@@ -2,7 +2,6 @@ import { useLocalSearchParams } from "expo-router";
 
 import { Reader } from "@/components/reader/Reader";
 import { LinkDeadEnd } from "@/components/session/LinkDeadEnd";
-import { formatPlace } from "@/utils/quran/places";
 import { parseReaderLink } from "@/utils/reader/link";
 import { isLinkProblem } from "@/utils/session/sourceText";
 
@@ -10,5 +9,5 @@ export default function ReaderRoute() {
   const { surah, ayah } = useLocalSearchParams<{ surah: string; ayah?: string }>();
   const opening = parseReaderLink(surah, ayah);
   if (isLinkProblem(opening)) return <LinkDeadEnd problem={opening} />;
-  return <Reader key={formatPlace(opening)} opening={opening} isGlance={!ayah} />;
+  return <Reader key={opening.surah} opening={opening} isGlance={!ayah} />;
 }

@@ -58,6 +58,6 @@ const styles = StyleSheet.create({
   shown: { alignSelf: "flex-start", marginVertical: space.sm },
   afloat: { position: "absolute", left: 0, bottom: 0 },
   unseen: { opacity: 0, pointerEvents: "none" },
-  words: { flexDirection: "row-reverse", flexWrap: "wrap", gap: space.sm },
+  words: { flexDirection: "row-reverse", flexWrap: "wrap", gap: space.sm, marginBottom: space.sm },
   word: { paddingHorizontal: space.xs, borderWidth: 1, borderRadius: radius.small },
 });

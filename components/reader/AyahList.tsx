@@ -1,10 +1,10 @@
 import { FlashList } from "@shopify/flash-list";
-import { useIsFocused } from "expo-router";
 import { useEffect, useState } from "react";
 import { Platform } from "react-native";
 
 import { useKeeperUpdates } from "@/hooks/reader/useKeeperUpdates";
 import type { ListKeeper } from "@/hooks/reader/usePlaceKeeper";
+import { useIsCovered } from "@/hooks/useIsCovered";
 import type { AyahPlace } from "@/types/quran";
 import { ayahsIn, formatPlace } from "@/utils/quran/places";
 import { surahSpan } from "@/utils/quran/surahs";
@@ -67,7 +67,5 @@ function KeptList({ surah, keeper, earlier, sounding, onWordPress, onPlay, onMor
 
 /** A surah's ayahs, of which only those near the screen are drawn. */
 export function AyahList(props: Props) {
-  // A browser gives a covered screen's rows no height, and the list would draw them all to fill itself.
-  const isCovered = !useIsFocused() && Platform.OS === "web";
-  return isCovered ? null : <KeptList {...props} />;
+  return useIsCovered() ? null : <KeptList {...props} />;
 }

@@ -7,6 +7,7 @@ import { RecitationDock } from "@/components/recitation/RecitationDock";
 import { RoundButton } from "@/components/RoundButton";
 import { readerStrings } from "@/constants/strings/reader";
 import { useEarlierPlace } from "@/hooks/reader/useEarlierPlace";
+import { useLinkInStep } from "@/hooks/reader/useLinkInStep";
 import { usePlaceKeeper } from "@/hooks/reader/usePlaceKeeper";
 import { useSurahSummary } from "@/hooks/reader/useSurahSummary";
 import { useRecitation } from "@/hooks/recitation/useRecitation";
@@ -29,6 +30,7 @@ export function Reader({ opening, isGlance }: Props) {
   const t = useStrings(readerStrings);
   const earlier = useEarlierPlace(opening, isGlance);
   const keeper = usePlaceKeeper(opening);
+  useLinkInStep(keeper, opening.ayah);
   const recitation = useRecitation();
   const [lensPlace, setLensPlace] = useState<WordPlace | null>(null);
   const [menuPlace, setMenuPlace] = useState<AyahPlace>();

@@ -1,5 +1,6 @@
 import type { FlashListRef } from "@shopify/flash-list";
 import { useState } from "react";
+import { Platform } from "react-native";
 
 import type { AyahPlace } from "@/types/quran";
 import { surahAt } from "@/utils/quran/surahs";
@@ -29,6 +30,10 @@ function keeperOfList(opening: AyahPlace, record: ReturnType<typeof useReadingRe
       ...record,
       view: () => viewportOf(list, surahAt(opening.surah).ayahCount),
       scrollTo: (offset, animated) => list?.scrollToOffset({ offset, animated }),
+      // A phone does this natively. In a browser the list does it before it has grown, so near its end too little.
+      makeUpForShift(offset) {
+        if (Platform.OS === "web") list?.scrollToOffset({ offset, animated: false });
+      },
       after(ms, then) {
         const timer = setTimeout(then, ms);
         return () => clearTimeout(timer);

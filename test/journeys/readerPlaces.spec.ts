@@ -34,11 +34,16 @@ for (const arabicSize of [20, 48]) {
   });
 }
 
-test("leaving at 2:200, Continue opens 2:200 after each of three relaunches", async ({ page }) => {
+test("leaving at 2:200, a reload opens 2:200, and so does Continue after each of three relaunches", async ({
+  page,
+}) => {
   await page.goto("/reader/2?ayah=198");
   await expectAtTop(page, "2:198");
   await scrollDownTo(page, "2:200");
   await expect.poll(() => storedPlaces(page, "positions")).toEqual(["2:200"]);
+  await expect(page).toHaveURL("/reader/2?ayah=200");
+  await page.reload();
+  await expectAtTop(page, "2:200");
   for (let launch = 0; launch < 3; launch++) {
     await page.goto("/");
     await expect(page.getByTestId("continue")).toContainText("2:200");
@@ -72,15 +77,15 @@ test("a bookmark at 26:200 opens there, before and after a change of text size",
   expect(await storedPlaces(page, "ayahsRead")).toEqual([]);
 });
 
-test("scrolling back up after a jump marks nothing", async ({ page }) => {
-  await page.goto("/reader/2?ayah=284");
-  await expectAtTop(page, "2:284");
-  await page.getByTestId("reader-list").hover();
-  await expect(async () => {
-    await page.mouse.wheel(0, -350);
-    expect(await ayah(page, "2:272").count()).toBe(1);
-  }).toPass({ intervals: [50] });
-  await expect.poll(() => storedPlaces(page, "positions")).toEqual([expect.stringMatching(/^2:27\d$/)]);
+test("scrolling back up after a jump neither jerks nor marks anything", async ({ page }) => {
+  await page.goto("/reader/2?ayah=280");
+  for (const number of [280, 279, 278, 277]) {
+    await expectAtTop(page, `2:${number}`);
+    const { height } = await ayah(page, `2:${number - 1}`).boundingBox();
+    await page.mouse.move(200, 400);
+    await page.mouse.wheel(0, -height);
+  }
+  await expect.poll(() => storedPlaces(page, "positions")).toEqual(["2:276"]);
   expect(await storedPlaces(page, "ayahsRead")).toEqual([]);
 });
 

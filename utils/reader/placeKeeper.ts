@@ -1,19 +1,11 @@
-import { firstWholeAyah, isOnScreen, showsEnd, SLACK, topAyah, type Viewport } from "./viewport";
+import type { ReadingSurface } from "./surface";
+import { firstWholeAyah, isOnScreen, showsEnd, SLACK, topAyah } from "./viewport";
 
 /** A jump is over once the list has lain still for this long. */
 const SETTLE_MS = 200;
+const SHIFT_MS = 120;
 const GLIDE_MS = 600;
 const END_DWELL_MS = 3000;
-
-interface ReadingSurface {
-  /** Undefined while the list is not laid out. */
-  view(): Viewport | undefined;
-  scrollTo(offset: number, animated: boolean): void;
-  keepPlace(ayah: number): void;
-  markRead(first: number, last: number): void;
-  /** Runs `then` after a delay, unless the returned function is called first. */
-  after(ms: number, then: () => void): () => void;
-}
 
 /**
  * Tells the learner's own scrolling, which marks ayahs read, from a jump, which does not.
@@ -25,7 +17,9 @@ export function createPlaceKeeper(surface: ReadingSurface, openedAt: number) {
   /** The top ayah; or the one jumped to, which near a surah's end cannot reach the top. */
   let place = openedAt;
   let top = openedAt;
-  let motion: "held" | "gliding" | "free" = "held";
+  /** Where the top ayah lay when the list last told its offset. */
+  let topY = 0;
+  let motion: "held" | "gliding" | "shifting" | "free" = "held";
   /** The offset at which the last jump came to rest, until the learner moves from it. */
   let restedAt: number | undefined;
   let isWatched = false;
@@ -47,12 +41,17 @@ export function createPlaceKeeper(surface: ReadingSurface, openedAt: number) {
     if (view) surface.markRead(Math.min(place, firstWholeAyah(view)), view.ayahCount);
   }
 
+  function noteTopY() {
+    topY = surface.view()?.rowOf(top).y ?? 0;
+  }
+
   function rest() {
     const view = surface.view();
     cancelMotion?.();
     motion = "free";
     top = view ? topAyah(view) : place;
     restedAt = view?.offset;
+    noteTopY();
   }
 
   function hold() {
@@ -78,13 +77,28 @@ export function createPlaceKeeper(surface: ReadingSurface, openedAt: number) {
     if (reached === top) return;
     if (reached > top) surface.markRead(top, reached - 1);
     top = reached;
+    noteTopY();
     moveTo(reached);
+  }
+
+  /** Until the offset has caught up with a shift of the rows, it names the wrong ayah. */
+  function waitOutShift() {
+    const view = surface.view();
+    const shift = view ? view.rowOf(top).y - topY : 0;
+    if (!view || Math.abs(shift) < SLACK) return;
+    surface.makeUpForShift(view.offset + shift);
+    if (motion === "shifting") return;
+    motion = "shifting";
+    cancelMotion = surface.after(SHIFT_MS, () => {
+      motion = "free";
+      readOn();
+    });
   }
 
   return {
     /** The learner has begun to scroll. */
     release() {
-      if (motion !== "free") rest();
+      if (motion === "held" || motion === "gliding") rest();
       restedAt = undefined;
     },
     currentAyah: () => place,
@@ -92,9 +106,11 @@ export function createPlaceKeeper(surface: ReadingSurface, openedAt: number) {
     hold,
     laidOut() {
       if (motion === "held" || (motion === "free" && restedAt !== undefined)) hold();
+      else if (motion !== "gliding") waitOutShift();
       watchEnd();
     },
     scrolled() {
+      noteTopY();
       if (motion === "held") hold();
       if (motion === "free") readOn();
       watchEnd();

@@ -4,7 +4,7 @@ const MARKS = "\u0640\u064B-\u065F\u0670\u06D6-\u06ED\u08F0-\u08F3\u202F";
 const WORD_END = `(?=[${MARKS}]*(?: |$))`;
 
 /** What the mushaf writes and a learner may leave out: marks, small letters, hamza, and silent letters. */
-const UNTYPED = `(?:[${MARKS}ء]|[اويى]\u06DF|ى(?=.\u0655))*`;
+const UNTYPED = `(?:[${MARKS}ء]|[اويى]\u06DF|[وى](?=\u0655))*`;
 
 const HAMZA = "ءأإؤئ\u0654\u0655";
 // A waw or ya that only carries a dagger alif is written as an alif today.

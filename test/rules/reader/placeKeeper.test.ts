@@ -4,7 +4,7 @@ const SCREEN = 500;
 
 /** A surah of rows 200 high, opened at an ayah and left to settle. */
 function open(ayahCount: number, ayah: number) {
-  const seen = { offset: 0, rowHeight: 200, read: new Set<number>(), kept: ayah };
+  const seen = { offset: 0, rowHeight: 200, read: new Set<number>(), kept: ayah, madeUp: 0 };
   const scrollTo = (offset: number) =>
     void (seen.offset = Math.max(0, Math.min(offset, ayahCount * seen.rowHeight - SCREEN)));
   const keeper = createPlaceKeeper(
@@ -16,6 +16,7 @@ function open(ayahCount: number, ayah: number) {
         rowOf: (row) => ({ y: (row - 1) * seen.rowHeight, height: seen.rowHeight }),
       }),
       scrollTo,
+      makeUpForShift: (offset) => void (seen.madeUp = offset),
       keepPlace: (kept) => void (seen.kept = kept),
       markRead(first, last) {
         for (let read = first; read <= last; read++) seen.read.add(read);
@@ -76,6 +77,17 @@ test("rows that are measured late do not move the ayah opened", () => {
   seen.rowHeight = 300;
   keeper.laidOut();
   expect(seen.offset).toBe(39 * 300);
+});
+
+test("rows that grow above the screen mark nothing, although the offset follows late", () => {
+  const { keeper, scrollBy, read, seen } = open(100, 41);
+  scrollBy(-200);
+  seen.rowHeight = 220;
+  keeper.laidOut();
+  keeper.scrolled();
+  scrollBy(seen.madeUp - seen.offset);
+  jest.advanceTimersByTime(500);
+  expect([read(), seen.kept, seen.offset]).toEqual([[], 40, 39 * 220]);
 });
 
 test("a change of size keeps the place that was scrolled to", () => {
