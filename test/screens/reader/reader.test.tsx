@@ -120,8 +120,8 @@ describe("the Reader", () => {
     await fire(screen.getByTestId("word-2:255:2"), "press");
     expect(screen.getByTestId("lens-word")).toHaveTextContent(throneVerse.words[2]);
     await press("Save");
-    await press("Close");
-    expect(screen.getByTestId(/^underline-/)).toHaveProp("testID", "underline-word-2:255:2");
+    const ayah = within(screen.getByTestId("ayah-2:255"));
+    expect(ayah.getByTestId(/^underline-/)).toHaveProp("testID", "underline-word-2:255:2");
   });
 
   test("a screen reader gets the ayah as one sentence, with an action that lists its words", async () => {
