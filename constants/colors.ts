@@ -18,7 +18,6 @@ const light = {
   /** Never text: use bronze. */
   gold: "#C9A02A",
   bronze: "#7A5A1E",
-  flame: "#E86A33",
   error: "#B3261E",
   success: "#2E6B34",
   bar: "#F5F0E8",
@@ -45,7 +44,6 @@ const dark: Palette = {
   lit: "#5A4418",
   gold: "#D9B44A",
   bronze: "#D9B44A",
-  flame: "#FF7F45",
   error: "#F2938C",
   success: "#8CCB91",
   bar: "#1C1712",

@@ -1,10 +1,17 @@
 import { MAX_BOOKMARKS, MAX_SAVED_WORDS } from "@/constants/limits";
 import { freshState } from "@/store";
 import type { TableRows } from "@/store/persistence/tableRows";
-import { toInstant } from "@/store/rows";
 import type { ReviewEvent, SavedWord, Session } from "@/types/learner";
 import type { QuranText } from "@/types/quran";
-import { DAY_MS, type LocalDate, MINUTE_MS, noonOf, shiftDate, toLocalDate } from "@/utils/localDate";
+import {
+  DAY_MS,
+  type LocalDate,
+  MINUTE_MS,
+  noonOf,
+  shiftDate,
+  toInstant,
+  toLocalDate,
+} from "@/utils/localDate";
 import { AYAH_COUNT, fromAyahIndex } from "@/utils/quran/places";
 import { SURAH_COUNT } from "@/utils/quran/surahs";
 import { fromWordOffset, WORD_COUNT } from "@/utils/quran/words";

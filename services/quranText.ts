@@ -1,4 +1,5 @@
 import type { BundledAyah, QuranText } from "@/types/quran";
+import { createListeners } from "@/utils/listeners";
 import { indexText } from "@/utils/quran/text";
 import { importAyahs } from "./juzFiles";
 
@@ -16,13 +17,13 @@ interface QuranTextLoader {
 }
 
 export function createQuranText(read: () => Promise<BundledAyah[]> = importAyahs): QuranTextLoader {
-  const listeners = new Set<() => void>();
+  const { notify, subscribe } = createListeners();
   let state: QuranTextState = { failed: false };
   let loading: Promise<QuranText | undefined> | undefined;
 
   function publish(next: QuranTextState) {
     state = next;
-    listeners.forEach((listener) => listener());
+    notify();
     return next.text;
   }
 
@@ -38,9 +39,6 @@ export function createQuranText(read: () => Promise<BundledAyah[]> = importAyahs
       ));
     },
     getState: () => state,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe,
   };
 }

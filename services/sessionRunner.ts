@@ -1,4 +1,5 @@
 import type { SessionPlan } from "@/types/practice";
+import { createListeners } from "@/utils/listeners";
 import { msToCheckpoint } from "@/utils/session/checkpoints";
 import { applyEvent, openRun, type RunEvent } from "@/utils/session/engine";
 import { elapsedMs, msToNextWord, type Run } from "@/utils/session/run";
@@ -18,7 +19,7 @@ export interface SessionRunner {
 
 /** Drives the engine with one timer. */
 export function createSessionRunner(plan: SessionPlan, clock: Clock): SessionRunner {
-  const listeners = new Set<() => void>();
+  const { notify, subscribe } = createListeners();
   let run = openRun(plan);
   let kept = { elapsedMs: 0, passId: run.pass.id };
   let keep: ((run: Run) => void) | undefined;
@@ -49,7 +50,7 @@ export function createSessionRunner(plan: SessionPlan, clock: Clock): SessionRun
     run = next;
     arm();
     if (run.status === "paused" || run.status === "ended") checkpoint();
-    listeners.forEach((listener) => listener());
+    notify();
   }
 
   return {
@@ -60,9 +61,6 @@ export function createSessionRunner(plan: SessionPlan, clock: Clock): SessionRun
     },
     getRun: () => run,
     send,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe,
   };
 }

@@ -1,9 +1,10 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
 import { newKhatamBegun } from "@/store/khatams";
-import { plainRows, toInstant } from "@/store/rows";
+import { plainRows } from "@/store/rows";
 import type { AyahRead } from "@/types/learner";
 import type { AyahPlace } from "@/types/quran";
+import { toInstant } from "@/utils/localDate";
 import { toAyahIndex } from "@/utils/quran/places";
 
 export const ayahsReadSlice = createSlice({

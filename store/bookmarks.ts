@@ -1,9 +1,10 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
 import { MAX_BOOKMARKS, MAX_NOTE_LENGTH } from "@/constants/limits";
-import { newRowId, plainRows, toInstant } from "@/store/rows";
+import { newRowId, plainRows } from "@/store/rows";
 import type { Bookmark } from "@/types/learner";
 import type { AyahPlace } from "@/types/quran";
+import { toInstant } from "@/utils/localDate";
 import { sameAyah } from "@/utils/quran/places";
 
 const withBookmark = (bookmarks: Bookmark[], added: Bookmark) =>

@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
-import { toInstant } from "@/store/rows";
 import type { LastBackup } from "@/types/learner";
+import { toInstant } from "@/utils/localDate";
 
 export const lastBackupSlice = createSlice({
   name: "lastBackup",

@@ -1,9 +1,9 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
 import { emptyPagedTable } from "@/store/pagedTable";
-import { newRowId, plainRows, toInstant } from "@/store/rows";
+import { newRowId, plainRows } from "@/store/rows";
 import type { ReviewEvent, SavedWord } from "@/types/learner";
-import { toLocalDate } from "@/utils/localDate";
+import { toInstant, toLocalDate } from "@/utils/localDate";
 import { nextSchedule, type Rating } from "@/utils/schedule";
 
 /** All that a rating changes, and so all that undoing it needs. */

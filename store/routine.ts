@@ -5,7 +5,9 @@ import { preferencesChanged } from "@/store/preferences";
 import { ratingUndone, wordRated } from "@/store/reviewEvents";
 import type { AyahPlace } from "@/types/quran";
 import type { DailyPractice, KhatamPlan, Reminder, Routine } from "@/types/routine";
-import { ayahAfter, ayahOf, spanHolds } from "@/utils/routine/passages";
+import { spanHolds } from "@/utils/quran/places";
+import { sameGoal } from "@/utils/routine/khatamPlan";
+import { ayahAfter, ayahOf } from "@/utils/routine/passages";
 import { advancePractice, type StepReport } from "@/utils/routine/steps";
 
 const initialState: Routine = {
@@ -42,8 +44,11 @@ export const routineSlice = createSlice({
       dropUnfinished(routine);
     },
     planChosen(routine, { payload }: PayloadAction<KhatamPlan | null>) {
+      if (payload && !(routine.plan && sameGoal(routine.plan, payload))) dropUnfinished(routine);
       routine.plan = payload;
-      if (payload) dropUnfinished(routine);
+    },
+    planPutBack(routine, { payload }: PayloadAction<KhatamPlan>) {
+      routine.plan = payload;
     },
     reminderChanged(routine, { payload }: PayloadAction<Partial<Reminder>>) {
       Object.assign(routine.reminder, payload);
@@ -84,6 +89,7 @@ export const {
   routineChanged,
   startingPlaceChosen,
   planChosen,
+  planPutBack,
   reminderChanged,
   practiceBegun,
   reviewStepEnded,

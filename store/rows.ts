@@ -8,5 +8,3 @@ export const plainRows = <Row>(draft: Row[]) => original<unknown[]>(draft) as Ro
 
 /** Short, because ten years hold 150,000 of them; 72 random bits still never collide. */
 export const newRowId = () => nanoid(12);
-
-export const toInstant = (time: number) => new Date(time).toISOString();

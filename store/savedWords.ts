@@ -2,9 +2,10 @@ import { createSelector, createSlice, type PayloadAction } from "@reduxjs/toolki
 
 import { MAX_SAVED_WORDS } from "@/constants/limits";
 import { ratingUndone, wordRated } from "@/store/reviewEvents";
-import { newRowId, plainRows, toInstant } from "@/store/rows";
+import { newRowId, plainRows } from "@/store/rows";
 import type { SavedWord } from "@/types/learner";
 import type { AyahPlace, WordPlace } from "@/types/quran";
+import { toInstant } from "@/utils/localDate";
 import { sameAyah, toAyahIndex } from "@/utils/quran/places";
 import { firstSchedule } from "@/utils/schedule";
 

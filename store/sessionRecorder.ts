@@ -2,10 +2,10 @@ import type { Clock } from "@/services/clock";
 import type { AppStore } from "@/store";
 import { ayahsMarkedRead } from "@/store/ayahsRead";
 import { positionStored } from "@/store/positions";
-import { newRowId, toInstant } from "@/store/rows";
+import { newRowId } from "@/store/rows";
 import { sessionRecorded } from "@/store/sessions";
 import type { SessionPlan, SessionResult } from "@/types/practice";
-import { toLocalDate } from "@/utils/localDate";
+import { toInstant, toLocalDate } from "@/utils/localDate";
 import { formatWordPlace } from "@/utils/quran/words";
 import { checkpointsPassed } from "@/utils/session/checkpoints";
 import { startAfterResult } from "@/utils/session/position";
@@ -33,9 +33,8 @@ export function createSessionRecorder(plan: SessionPlan, clock: Clock, dispatch:
     const next = startAfterResult(result);
     if (!next || formatWordPlace(next.from) === stored.place) return;
     stored.place = formatWordPlace(next.from);
-    dispatch(
-      positionStored({ mode: plan.mode, ...next.from, source: formatSource(next.source) }, clock.now()),
-    );
+    const mode = plan.isDaily ? "daily" : plan.mode;
+    dispatch(positionStored({ mode, ...next.from, source: formatSource(next.source) }, clock.now()));
   }
 
   function storeAyahsRead({ ayahsRead }: Run) {

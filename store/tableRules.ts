@@ -16,8 +16,10 @@ interface CommonRules<State, Row> {
 interface ListRules<Row> extends CommonRules<Row[], Row> {
   /** Rows with the same key are the same row. */
   keyOf(row: NoInfer<Row>): string | number;
-  /** The most rows that a backup may bring. */
+  /** The most rows that a backup or a recovery may bring. */
   limit?: number;
+  /** Puts recovered rows in order, for a table whose order has a meaning. */
+  arrange?(rows: NoInfer<Row>[]): NoInfer<Row>[];
 }
 
 interface PagedRules<Row> extends CommonRules<PagedTable<Row>, Row> {

@@ -5,7 +5,7 @@ import { ayahsReadSlice } from "@/store/ayahsRead";
 import { bookmarksSlice } from "@/store/bookmarks";
 import { khatamsSlice } from "@/store/khatams";
 import { lastBackupSlice } from "@/store/lastBackup";
-import { positionKey, positionsSlice } from "@/store/positions";
+import { arrangePositions, positionKey, positionsSlice } from "@/store/positions";
 import { preferencesSlice } from "@/store/preferences";
 import { readingWeeksSlice } from "@/store/readingWeeks";
 import { reviewEventsSlice } from "@/store/reviewEvents";
@@ -60,6 +60,7 @@ export const tables = {
     slice: positionsSlice,
     schema: () => positionSchema,
     keyOf: positionKey,
+    arrange: arrangePositions,
     isInQuran: isWordPlace,
   }),
   routine: singleRow({ slice: routineSlice, schema: () => routineSchema, isInQuran: isRoutineInQuran }),

@@ -70,7 +70,8 @@ export const khatamSchema = z.object({ startedAt: instantField, finishedAt: inst
 export type Khatam = z.infer<typeof khatamSchema>;
 
 export const positionSchema = z.object({
-  mode: z.enum(["recognition", "guided", "reader"]),
+  /** "daily" is today's practice; "glance" is an ayah opened in the Reader away from the place kept there. */
+  mode: z.enum(["recognition", "guided", "daily", "reader", "glance"]),
   ...wordPlaceFields,
   /** As a link writes it: "surah:2", "juz:30" or "bookmark:2:255". */
   source: shortTextField,

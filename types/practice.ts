@@ -29,6 +29,8 @@ export interface SessionPlan {
   minutes: number | null;
   /** Guided Reading only: the recitation leads. */
   listen?: boolean;
+  /** A step of today's practice, which keeps its own Position and leaves the mode's alone. */
+  isDaily?: boolean;
 }
 
 /** The indexes from `start` up to, but without, `end`. */

@@ -31,6 +31,8 @@ const dailyPracticeSchema = z.object({
   elapsedMs: countField,
   /** The latest session's share of those two totals, which its next checkpoint replaces. */
   counted: z.nullable(z.object({ startAt: instantField, wordsShown: countField, elapsedMs: countField })),
+  /** The recitation led the reading, in place of `wpm`. */
+  audioLed: z.boolean(),
 });
 export type DailyPractice = z.infer<typeof dailyPracticeSchema>;
 

@@ -1,4 +1,5 @@
 import type { AyahPlace, AyahSpan } from "@/types/quran";
+import { clamp } from "@/utils/clamp";
 import { JUZ_NUMBERS, juzSpan } from "@/utils/quran/juz";
 import { AYAH_COUNT, fromAyahIndex, toAyahIndex } from "@/utils/quran/places";
 import { SURAHS, surahSpan } from "@/utils/quran/surahs";
@@ -22,7 +23,7 @@ interface Coverage {
 /** Rounded, but 100 only when all is read and 0 only when nothing is. */
 export function percentRead(read: number, total: number): number {
   const percent = Math.round((100 * read) / total);
-  return read === 0 || read === total ? percent : Math.min(99, Math.max(1, percent));
+  return read === 0 || read === total ? percent : clamp(percent, { min: 1, max: 99 });
 }
 
 export function coverageOf(ayahsRead: readonly AyahPlace[]): Coverage {

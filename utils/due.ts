@@ -1,6 +1,6 @@
 import { endOfDay } from "date-fns/endOfDay";
 
-import { type LocalDate, noonOf, shiftDate, toLocalDate } from "@/utils/localDate";
+import { type LocalDate, noonOf, shiftDate, toInstant, toLocalDate } from "@/utils/localDate";
 
 /** `dueAt` is as `toISOString` writes it. Such times sort as text, so thousands need no parsing. */
 interface Scheduled {
@@ -8,7 +8,7 @@ interface Scheduled {
 }
 
 function dueBy<Word extends Scheduled>(words: readonly Word[], time: number | Date): Word[] {
-  const limit = new Date(time).toISOString();
+  const limit = toInstant(time);
   return words.filter(({ dueAt }) => dueAt <= limit);
 }
 
@@ -22,7 +22,7 @@ export const longestOverdue = <Word extends Scheduled>(words: readonly Word[], n
 
 /** When the next word that is not yet due will be. */
 export function nextDueTime(words: readonly Scheduled[], now: number): number | undefined {
-  const limit = new Date(now).toISOString();
+  const limit = toInstant(now);
   const next = earliest(words.filter(({ dueAt }) => dueAt > limit));
   return next && Date.parse(next.dueAt);
 }

@@ -1,6 +1,6 @@
 import type { ReviewEvent, SavedWord } from "@/types/learner";
 import { clamp } from "@/utils/clamp";
-import { DAY_MS, MINUTE_MS } from "@/utils/localDate";
+import { DAY_MS, MINUTE_MS, toInstant } from "@/utils/localDate";
 
 export type Rating = ReviewEvent["rating"];
 
@@ -16,7 +16,7 @@ const LONGEST_INTERVAL_DAYS = 36_500;
 export const firstSchedule = (now: number): Schedule => ({
   intervalDays: 0,
   ease: EASE.first,
-  dueAt: new Date(now).toISOString(),
+  dueAt: toInstant(now),
   reps: 0,
 });
 
@@ -36,7 +36,7 @@ export function nextSchedule(before: Schedule, rating: Rating, now: number): Sch
   return {
     intervalDays,
     ease: clamp(ease, EASE),
-    dueAt: new Date(now + wait).toISOString(),
+    dueAt: toInstant(now + wait),
     reps: before.reps + 1,
   };
 }

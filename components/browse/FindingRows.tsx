@@ -1,14 +1,14 @@
 import type { ReactElement } from "react";
 import { FlatList } from "react-native";
 
-import { JuzRow } from "@/components/reader/JuzRow";
-import { SurahRow } from "@/components/reader/SurahRow";
 import { useCoverage } from "@/hooks/progress/useCoverage";
 import { openFinding } from "@/hooks/reader/openReader";
 import type { Finding } from "@/types/search";
 import { juzOf } from "@/utils/quran/juz";
 
 import { AyahFindingRow } from "./AyahFindingRow";
+import { JuzRow } from "./JuzRow";
+import { SurahRow } from "./SurahRow";
 
 function FindingRow({ finding }: { finding: Finding }) {
   const coverage = useCoverage();

@@ -1,15 +1,15 @@
 import { useDeferredValue, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { SearchField } from "@/components/reader/SearchField";
 import { GUTTER, space } from "@/constants/layout";
 import { browseStrings } from "@/constants/strings/browse";
+import { useSearch } from "@/hooks/browse/useSearch";
 import { openFinding } from "@/hooks/reader/openReader";
-import { useSearch } from "@/hooks/reader/useSearch";
 import { useStrings } from "@/hooks/useStrings";
 
 import { Contents } from "./Contents";
 import { FindingList } from "./FindingList";
+import { SearchField } from "./SearchField";
 
 /** The search field, over what it finds or else the table of contents. */
 export function QuranBrowser() {

@@ -11,7 +11,7 @@ import { useTodayPractice } from "@/hooks/routine/useTodayPractice";
 import { useAppDispatch } from "@/hooks/useStore";
 import { useStrings } from "@/hooks/useStrings";
 import { practiceBegun } from "@/store/routine";
-import { namePassage } from "@/utils/routine/passages";
+import { namePassage } from "@/utils/quran/places";
 import { practiceMsLeft, roughMinutes } from "@/utils/routine/steps";
 
 import { PracticeOutline } from "./PracticeOutline";

@@ -14,12 +14,12 @@ import { useFormat } from "@/hooks/useFormat";
 import { useAppDispatch } from "@/hooks/useStore";
 import { useStrings } from "@/hooks/useStrings";
 import { useToast } from "@/hooks/useToast";
-import { planChosen } from "@/store/routine";
+import { planChosen, planPutBack } from "@/store/routine";
 import type { KhatamPlan } from "@/types/routine";
 import { percentRead } from "@/utils/coverage";
 import { noonOf } from "@/utils/localDate";
+import { namePassage } from "@/utils/quran/places";
 import { finishingDay, hasDatePassed, portionLeft } from "@/utils/routine/khatamPlan";
-import { namePassage } from "@/utils/routine/passages";
 
 export function PlanStatus({ plan, onChange }: { plan: KhatamPlan; onChange: () => void }) {
   const t = useStrings(khatamPlanStrings);
@@ -35,7 +35,7 @@ export function PlanStatus({ plan, onChange }: { plan: KhatamPlan; onChange: () 
 
   function stop() {
     dispatch(planChosen(null));
-    toast.showUndo(t.stopped, () => dispatch(planChosen(plan)));
+    toast.showUndo(t.stopped, () => dispatch(planPutBack(plan)));
   }
 
   return (

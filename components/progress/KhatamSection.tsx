@@ -2,10 +2,10 @@ import { router } from "expo-router";
 import { StyleSheet, View } from "react-native";
 
 import { Copy } from "@/components/Copy";
+import { KhatamPlanRow } from "@/components/plan/KhatamPlanRow";
 import { KhatamComplete } from "@/components/progress/KhatamComplete";
 import { KhatamGrid } from "@/components/progress/KhatamGrid";
 import { Rail } from "@/components/Rail";
-import { KhatamPlanRow } from "@/components/routine/KhatamPlanRow";
 import { ControlRow, LinkRow, RowGroup } from "@/components/Rows";
 import { Section } from "@/components/Section";
 import { space } from "@/constants/layout";

@@ -3,12 +3,12 @@ import { useDeferredValue, useState } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 
+import { SearchField } from "@/components/browse/SearchField";
 import { Copy } from "@/components/Copy";
 import { Guidance } from "@/components/Guidance";
 import { WordLens } from "@/components/lens/WordLens";
 import { Hairline } from "@/components/progress/Hairline";
 import { SavedWordRow } from "@/components/progress/SavedWordRow";
-import { SearchField } from "@/components/reader/SearchField";
 import { NoSavedWords } from "@/components/review/NoSavedWords";
 import { ScrollColumn } from "@/components/ScrollColumn";
 import { GUTTER, space } from "@/constants/layout";

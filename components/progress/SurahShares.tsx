@@ -1,9 +1,9 @@
 import { FlashList } from "@shopify/flash-list";
 import { StyleSheet, View } from "react-native";
 
+import { SurahRow } from "@/components/browse/SurahRow";
 import { Copy } from "@/components/Copy";
 import { FinishedKhatams } from "@/components/progress/FinishedKhatams";
-import { SurahRow } from "@/components/reader/SurahRow";
 import { Ring } from "@/components/Ring";
 import { Section } from "@/components/Section";
 import { GUTTER, space } from "@/constants/layout";

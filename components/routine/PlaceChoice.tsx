@@ -45,7 +45,7 @@ export function PlaceChoice({ value, onChange }: { value: AyahPlace; onChange: (
             key={value.surah}
             label={t.ayah}
             value={value.ayah}
-            valueText={t.ayahOf(value.ayah, ayahCount)}
+            valueText={t.ayahOutOf(value.ayah, ayahCount)}
             min={1}
             max={ayahCount}
             onChange={(ayah) => onChange({ surah: value.surah, ayah })}

@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 
+import { KhatamPlanRow } from "@/components/plan/KhatamPlanRow";
 import { ControlRow, LinkRow, RowGroup } from "@/components/Rows";
 import { Section } from "@/components/Section";
 import { routineStrings } from "@/constants/strings/routine";
@@ -10,7 +11,6 @@ import { useStrings } from "@/hooks/useStrings";
 import { formatNamedPlace } from "@/utils/quran/places";
 
 import { DailyLength } from "./DailyLength";
-import { KhatamPlanRow } from "./KhatamPlanRow";
 import { ReminderRows } from "./ReminderRows";
 
 export function RoutineSettings() {

@@ -14,8 +14,8 @@ import { useAppDispatch, useAppSelector } from "@/hooks/useStore";
 import { useStrings } from "@/hooks/useStrings";
 import { routineChanged } from "@/store/routine";
 import type { AyahSpan } from "@/types/quran";
+import { namePassage } from "@/utils/quran/places";
 import { wordCountIn } from "@/utils/quran/words";
-import { namePassage } from "@/utils/routine/passages";
 import { rereadPassage } from "@/utils/routine/selfTimed";
 
 interface Props {

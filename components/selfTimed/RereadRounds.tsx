@@ -9,8 +9,8 @@ import { goBack } from "@/hooks/navigation";
 import { useRereading } from "@/hooks/routine/useRereading";
 import { useStrings } from "@/hooks/useStrings";
 import type { AyahSpan } from "@/types/quran";
+import { namePassage } from "@/utils/quran/places";
 import { wordCountIn } from "@/utils/quran/words";
-import { namePassage } from "@/utils/routine/passages";
 
 import { PlainPassage } from "./PlainPassage";
 import { ReadingTimes } from "./ReadingTimes";

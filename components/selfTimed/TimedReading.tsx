@@ -10,7 +10,7 @@ import { sessionStrings } from "@/constants/strings/session";
 import { useReadingClock } from "@/hooks/routine/useReadingClock";
 import { useHotkeys } from "@/hooks/useHotkeys";
 import { useStrings } from "@/hooks/useStrings";
-import { namePassage } from "@/utils/routine/passages";
+import { namePassage } from "@/utils/quran/places";
 import type { TimedPassage } from "@/utils/routine/selfTimed";
 
 import { PlainPassage, type PlainPassageProps } from "./PlainPassage";

@@ -1,10 +1,10 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { SearchField } from "@/components/browse/SearchField";
+import { SurahRow } from "@/components/browse/SurahRow";
 import { Guidance } from "@/components/Guidance";
 import { PickList } from "@/components/PickList";
-import { SearchField } from "@/components/reader/SearchField";
-import { SurahRow } from "@/components/reader/SurahRow";
 import { Sheet } from "@/components/Sheet";
 import { GUTTER, space } from "@/constants/layout";
 import { setupStrings } from "@/constants/strings/setup";

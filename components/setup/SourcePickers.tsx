@@ -1,7 +1,7 @@
+import { JuzRow } from "@/components/browse/JuzRow";
 import { Copy } from "@/components/Copy";
 import { Guidance } from "@/components/Guidance";
 import { PickList, PickRow } from "@/components/PickList";
-import { JuzRow } from "@/components/reader/JuzRow";
 import { ControlRow, LinkRow, RowGroup } from "@/components/Rows";
 import { SurahPicker } from "@/components/session/SurahPicker";
 import { Sheet } from "@/components/Sheet";

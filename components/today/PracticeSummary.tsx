@@ -1,7 +1,7 @@
 import { Button } from "@/components/Button";
 import { Notice } from "@/components/Notice";
 import { Page } from "@/components/Page";
-import { KhatamPlanRow } from "@/components/routine/KhatamPlanRow";
+import { KhatamPlanRow } from "@/components/plan/KhatamPlanRow";
 import { RereadRow } from "@/components/routine/RereadRow";
 import { RowGroup } from "@/components/Rows";
 import { PaceLadder } from "@/components/session/PaceLadder";
@@ -32,7 +32,7 @@ export function PracticeSummary({ practice }: { practice: DailyPractice }) {
     <Page title={title} subtitle={t.title} footer={<Button label={done} onPress={goHome} />}>
       {!result.recorded && <Notice text={tooShort} />}
       <SummaryFigures result={result} moreRows={practice.wordsToReview > 0 ? [reviewed] : []} />
-      <PaceLadder wpm={practice.wpm} />
+      {!result.audioLed && <PaceLadder wpm={practice.wpm} />}
       <SavedSince startAt={result.startAt} />
       <RowGroup>
         {hasPlan && <KhatamPlanRow />}

@@ -11,7 +11,7 @@ const en = {
   lastRead: "Where I last read",
   surah: "Surah",
   ayah: "Ayah",
-  ayahOf: (ayah: number, count: number) => `${ayah} of ${count}`,
+  ayahOutOf: (ayah: number, count: number) => `${ayah} of ${count}`,
   next: "Next",
 
   reminder: "Daily reminder",
@@ -37,7 +37,7 @@ const fr: typeof en = {
   lastRead: "Ma dernière lecture",
   surah: "Sourate",
   ayah: "Verset",
-  ayahOf: (ayah, count) => `${ayah} sur ${count}`,
+  ayahOutOf: (ayah, count) => `${ayah} sur ${count}`,
   next: "Suivant",
 
   reminder: "Rappel quotidien",

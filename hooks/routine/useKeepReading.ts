@@ -1,8 +1,8 @@
 import { useServices } from "@/contexts/ServicesContext";
 import { useAppDispatch } from "@/hooks/useStore";
-import { newRowId, toInstant } from "@/store/rows";
+import { newRowId } from "@/store/rows";
 import { sessionRecorded } from "@/store/sessions";
-import { toLocalDate } from "@/utils/localDate";
+import { toInstant, toLocalDate } from "@/utils/localDate";
 import { wordCountIn } from "@/utils/quran/words";
 import { doubtAboutTime, readingRate, type TimedPassage } from "@/utils/routine/selfTimed";
 import { sourceRef } from "@/utils/session/sourceText";

@@ -2,9 +2,8 @@ import { sessionStrings } from "@/constants/strings/session";
 import { useFormat } from "@/hooks/useFormat";
 import { useStrings } from "@/hooks/useStrings";
 import type { PracticeSource } from "@/types/practice";
-import { formatNamedPlace } from "@/utils/quran/places";
+import { formatNamedPlace, namePassage } from "@/utils/quran/places";
 import { surahAt } from "@/utils/quran/surahs";
-import { namePassage } from "@/utils/routine/passages";
 
 export function useSourceName() {
   const t = useStrings(sessionStrings);

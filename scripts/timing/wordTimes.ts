@@ -4,7 +4,7 @@ import * as z from "zod/mini";
 
 import { bundledText } from "@/test/support/bundledText";
 import { startOffsets } from "@/utils/quran/offsets";
-import { parsePlace } from "@/utils/quran/places";
+import { isAyahPlace } from "@/utils/quran/places";
 
 const FORM = '{ "surah:ayah": [[startMs, endMs] for each word] }';
 const fileSchema = z.record(z.string(), z.array(z.tuple([z.number(), z.number()])));
@@ -21,12 +21,13 @@ function parseWordTimes(json: string): TimedAyah[] {
   const file = fileSchema.safeParse(JSON.parse(json));
   if (!file.success || Object.keys(file.data).length === 0) throw new Error(`It must have the form ${FORM}.`);
   return Object.entries(file.data).map(([key, times]) => {
-    const place = parsePlace(key);
-    if (!place) throw new Error(`There is no ayah ${key}.`);
+    const [surah, ayah] = key.split(":").map(Number);
+    const place = { surah, ayah };
+    if (!/^\d+:\d+$/.test(key) || !isAyahPlace(place)) throw new Error(`There is no ayah ${key}.`);
     const { words } = bundledText.ayah(place);
     if (words.length !== times.length)
       throw new Error(`${key} has ${words.length} words, not ${times.length}.`);
-    return { surah: place.surah, words, times, durationMs: times[times.length - 1][1] };
+    return { surah, words, times, durationMs: times[times.length - 1][1] };
   });
 }
 

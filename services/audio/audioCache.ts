@@ -1,6 +1,7 @@
 import { AUDIO_CACHE_CAP_BYTES, AUDIO_TIMEOUT_MS } from "@/constants/audioLimits";
 import type { Clock } from "@/services/clock";
 import type { AudioCacheEntry } from "@/types/learner";
+import { toInstant } from "@/utils/localDate";
 import { clipPath, isListed, type Clip } from "@/utils/recitation/clips";
 import { pathsToEvict } from "@/utils/recitation/eviction";
 import { isWholeMp3 } from "@/utils/recitation/mp3";
@@ -35,7 +36,7 @@ export function createAudioCache({ files, source, table, clock }: CacheParts) {
   const inUse = new Set<{ path: string }>();
   let firstCheck: Promise<void> | undefined;
 
-  const timestamp = () => new Date(clock.now()).toISOString();
+  const timestamp = () => toInstant(clock.now());
   const listedPaths = () => table.entries().map((entry) => entry.filePath);
   const has = (clip: Clip) => isListed(table.entries(), clip);
   const checked = () => (firstCheck ??= reconcile());

@@ -1,6 +1,7 @@
 import { AUDIO_CACHE_CAP_BYTES } from "@/constants/audioLimits";
 import type { ReciterId } from "@/constants/reciters";
 import type { AyahSpan } from "@/types/quran";
+import { createListeners } from "@/utils/listeners";
 import { ayahsIn } from "@/utils/quran/places";
 import { clipOf, clipPath, type Clip } from "@/utils/recitation/clips";
 import { offlineShare } from "@/utils/recitation/offlineShare";
@@ -27,13 +28,13 @@ interface DownloaderParts {
 
 /** Fills the cache with one passage at a time. It outlives the sheet that starts it. */
 export function createPassageDownloader({ cache, table, files }: DownloaderParts) {
-  const listeners = new Set<() => void>();
+  const { notify, subscribe } = createListeners();
   let latest: PassageDownload | null = null;
   let controller: AbortController | undefined;
 
   function publish(download: PassageDownload | null) {
     latest = download;
-    listeners.forEach((listener) => listener());
+    notify();
   }
 
   async function fill(
@@ -83,9 +84,6 @@ export function createPassageDownloader({ cache, table, files }: DownloaderParts
     /** The download that is running or that stopped short, if any. */
     latest: () => latest,
 
-    subscribe(listener: () => void) {
-      listeners.add(listener);
-      return () => void listeners.delete(listener);
-    },
+    subscribe,
   };
 }

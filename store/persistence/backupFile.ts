@@ -2,10 +2,10 @@ import * as z from "zod/mini";
 
 import { MAX_BACKUP_MEGABYTES } from "@/constants/limits";
 import type { ChosenFile } from "@/services/storage/backupFiles";
-import { toInstant } from "@/store/rows";
 import type { TableName } from "@/store/tables";
 import type { QuranText } from "@/types/quran";
 import { backupBodySchema, backupHeaderSchema } from "@/types/stored";
+import { toInstant } from "@/utils/localDate";
 import { FORMAT_VERSION, migrateRows } from "./migrations";
 import { parseJson } from "./salvage";
 import { checkRow, learnerTables, rulesOf, type TableRows, uniqueRows } from "./tableRows";

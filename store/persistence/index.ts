@@ -28,15 +28,17 @@ export function createLearnerData(options: KeeperOptions) {
     });
 
   /** For work that changes what is stored. Whatever comes of it, the store then shows what storage holds. */
-  const rewriting = (work: (shelves: Shelves) => Promise<void>) =>
-    withShelves(async (shelves, reload) => {
+  function rewriting(work: (shelves: Shelves) => Promise<void>) {
+    status.update({ isRewriting: true });
+    return withShelves(async (shelves, reload) => {
       if (status.get().unsaved) throw new Error("Changes that are not saved would be lost.");
       try {
         await work(shelves);
       } finally {
         await reload(learnerTables);
       }
-    });
+    }).finally(() => status.update({ isRewriting: false }));
+  }
 
   return {
     ...keeper,

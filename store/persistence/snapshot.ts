@@ -1,6 +1,7 @@
 import type { KeyValueStore } from "@/services/storage/keyValueStore";
-import type { RootState, TableName } from "@/store/tables";
+import type { RootState } from "@/store/tables";
 import { damagedAmong, readMending } from "./damage";
+import { mergeRows } from "./merging";
 import { pageKeys, tableOfKey } from "./pages";
 import type { Shelves } from "./shelves";
 import type { Damage } from "./status";
@@ -61,11 +62,4 @@ export async function mendFromSnapshot(snapshots: KeyValueStore, shelves: Shelve
     // Without its summary, a table counts its pages afresh when it is next loaded.
     if (key !== table) await shelves.current.set(table, encodeTable({ rows: await rowsUnder(table) }));
   }
-}
-
-/** Rows that survived are newer, and win; but what survives of a single row is partly defaults. */
-function mergeRows(table: TableName, earlier: object[], survivors: object[]) {
-  const { kind, keyOf } = rulesOf(table);
-  const lastWins = kind === "single" ? [...survivors, ...earlier] : [...earlier, ...survivors];
-  return Array.from(new Map(lastWins.map((row) => [keyOf(row), row])).values());
 }

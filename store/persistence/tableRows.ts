@@ -12,6 +12,7 @@ interface AnyRules {
   schema(): z.ZodMiniType<object>;
   keyOf(row: object): string | number;
   isInQuran?(row: object): boolean;
+  arrange?(rows: object[]): object[];
 }
 
 export const rulesOf = (table: TableName): AnyRules => tables[table];

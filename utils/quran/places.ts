@@ -44,9 +44,13 @@ export const formatPlace = ({ surah, ayah }: AyahPlace) => `${surah}:${ayah}`;
 export const formatNamedPlace = (place: AyahPlace) =>
   `${surahAt(place.surah).nameTranslit} ${formatPlace(place)}`;
 
-/** Reads "2:255"; undefined unless that ayah exists. */
-export function parsePlace(text: string): AyahPlace | undefined {
-  const match = /^(\d+):(\d+)$/.exec(text);
-  const place = match && { surah: Number(match[1]), ayah: Number(match[2]) };
-  return place && isAyahPlace(place) ? place : undefined;
+export const spanHolds = ({ first, last }: AyahSpan, place: AyahPlace) =>
+  toAyahIndex(first) <= toAyahIndex(place) && toAyahIndex(place) <= toAyahIndex(last);
+
+/** "Al-Baqarah 2:1–20", or both names where the passage crosses surahs. */
+export function namePassage({ first, last }: AyahSpan): string {
+  if (sameAyah(first, last)) return formatNamedPlace(first);
+  return first.surah === last.surah && first.ayah < last.ayah
+    ? `${formatNamedPlace(first)}–${last.ayah}`
+    : `${formatNamedPlace(first)} – ${formatNamedPlace(last)}`;
 }

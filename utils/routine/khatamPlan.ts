@@ -4,7 +4,7 @@ import { startOfDay } from "date-fns/startOfDay";
 import type { AyahRead } from "@/types/learner";
 import type { AyahPlace } from "@/types/quran";
 import type { KhatamPlan } from "@/types/routine";
-import { dayNumber, type LocalDate, noonOf, shiftDate } from "@/utils/localDate";
+import { dayNumber, type LocalDate, noonOf, shiftDate, toInstant } from "@/utils/localDate";
 import { AYAH_COUNT, fromAyahIndex, toAyahIndex } from "@/utils/quran/places";
 import { WORD_COUNT, wordCountOf } from "@/utils/quran/words";
 
@@ -18,8 +18,8 @@ export interface KhatamStanding {
 }
 
 export function khatamStanding(read: readonly AyahRead[], from: AyahPlace, today: LocalDate): KhatamStanding {
-  const dayStart = startOfDay(noonOf(today)).toISOString();
-  const dayEnd = endOfDay(noonOf(today)).toISOString();
+  const dayStart = toInstant(startOfDay(noonOf(today)));
+  const dayEnd = toInstant(endOfDay(noonOf(today)));
   const isRead = new Uint8Array(AYAH_COUNT);
   let wordsLeft = WORD_COUNT;
   let wordsReadToday = 0;
@@ -41,6 +41,10 @@ export function khatamStanding(read: readonly AyahRead[], from: AyahPlace, today
 
 export const hasDatePassed = ({ finishBy }: KhatamPlan, today: LocalDate) =>
   finishBy !== null && finishBy < today;
+
+/** A plan by date works its amount out afresh whenever it is saved, so only its date tells it apart. */
+export const sameGoal = (a: KhatamPlan, b: KhatamPlan) =>
+  (a.finishBy ?? a.dailyWords) === (b.finishBy ?? b.dailyWords);
 
 const shareOutUntil = (finishBy: LocalDate, words: number, today: LocalDate) =>
   Math.ceil(words / Math.max(1, dayNumber(finishBy) - dayNumber(today) + 1));

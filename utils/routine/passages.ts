@@ -1,13 +1,12 @@
 import type { AyahPlace, AyahSpan } from "@/types/quran";
 import type { Routine } from "@/types/routine";
 import {
-  formatNamedPlace,
   fromAyahIndex,
   isAyahPlace,
   nextAyah,
   previousAyah,
   sameAyah,
-  toAyahIndex,
+  spanHolds,
 } from "@/utils/quran/places";
 import { fromWordOffset, isWordPlace, toWordOffset, WORD_COUNT, wordCountIn } from "@/utils/quran/words";
 
@@ -29,17 +28,6 @@ export function passageNear(first: AyahPlace, words: number): AyahSpan {
   if (!beforeLast || sameAyah(first, longer.last)) return longer;
   const shorter = { first, last: beforeLast };
   return words - wordCountIn(shorter) < wordCountIn(longer) - words ? shorter : longer;
-}
-
-export const spanHolds = ({ first, last }: AyahSpan, place: AyahPlace) =>
-  toAyahIndex(first) <= toAyahIndex(place) && toAyahIndex(place) <= toAyahIndex(last);
-
-/** "Al-Baqarah 2:1–20", or both names where the passage crosses surahs. */
-export function namePassage({ first, last }: AyahSpan): string {
-  if (sameAyah(first, last)) return formatNamedPlace(first);
-  return first.surah === last.surah && first.ayah < last.ayah
-    ? `${formatNamedPlace(first)}–${last.ayah}`
-    : `${formatNamedPlace(first)} – ${formatNamedPlace(last)}`;
 }
 
 /** Whether every place in a stored routine exists, and its practice resumes inside its passage. */

@@ -1,12 +1,13 @@
 import type { AyahPlace, AyahSpan, TashkeelLevel } from "@/types/quran";
 import type { DailyPractice, KhatamPlan } from "@/types/routine";
 import { type LocalDate, MINUTE_MS } from "@/utils/localDate";
+import { spanHolds } from "@/utils/quran/places";
 import { wordCountIn } from "@/utils/quran/words";
 import { turnMs } from "@/utils/session/pace";
 import { SHORTEST_SESSION_MS } from "@/utils/session/result";
 
 import { type KhatamStanding, portionLeft, takeUnread } from "./khatamPlan";
-import { passageNear, passageReaching, spanHolds } from "./passages";
+import { passageNear, passageReaching } from "./passages";
 import { REVIEW_WORD_MS } from "./steps";
 
 /** Keeps a backlog of due words to about a quarter of the practice. */
@@ -75,5 +76,6 @@ export function planPractice(input: PlannerInput): DailyPractice {
     wordsShown: 0,
     elapsedMs: 0,
     counted: null,
+    audioLed: false,
   };
 }

@@ -12,7 +12,7 @@ export type StepName = Exclude<DailyPractice["step"], "done">;
 
 export interface StepReport extends Pick<
   SessionResult,
-  "startAt" | "finished" | "place" | "wordsShown" | "elapsedMs" | "last"
+  "startAt" | "finished" | "place" | "wordsShown" | "elapsedMs" | "last" | "audioLed"
 > {
   date: LocalDate;
   step: "drill" | "guided";
@@ -61,6 +61,7 @@ export function advancePractice(practice: DailyPractice, report: StepReport): Da
     wordsShown: practice.wordsShown - earlier.wordsShown + wordsShown,
     elapsedMs: practice.elapsedMs - earlier.elapsedMs + elapsedMs,
     counted: finished ? null : { startAt, wordsShown, elapsedMs },
+    audioLed: report.audioLed,
   };
 }
 
@@ -71,11 +72,12 @@ export const sessionPlanOf = ({ step, passage, place, wpm, tashkeel }: DailyPrac
   wpm,
   tashkeel,
   minutes: null,
+  isDaily: true,
 });
 
 /** A finished practice as if it had been one session, for its Summary. */
 export function asOneSession(practice: DailyPractice): SessionResult {
-  const { passage, place, wordsShown, elapsedMs, wpm, tashkeel } = practice;
+  const { passage, place, wordsShown, elapsedMs, wpm, tashkeel, audioLed } = practice;
   return {
     plan: sessionPlanOf(practice),
     startAt: practice.startAt ?? practice.date,
@@ -87,8 +89,8 @@ export function asOneSession(practice: DailyPractice): SessionResult {
     wordsShown,
     elapsedMs,
     wpm,
-    last: { wpm, tashkeel, listen: false },
-    audioLed: false,
+    last: { wpm, tashkeel, listen: audioLed },
+    audioLed,
   };
 }
 

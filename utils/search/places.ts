@@ -39,7 +39,7 @@ export const surahFinding = (surah: number): PlaceFinding => ({ kind: "surah", p
 export const juzFinding = (juz: number): PlaceFinding => ({ kind: "juz", place: juzSpan(juz).first });
 const ayahFinding = (place: AyahPlace): PlaceFinding => ({ kind: "ayah", place });
 
-function ayahOf(surahs: number[], ayah: number): Places {
+function findAyahIn(surahs: number[], ayah: number): Places {
   const found = surahs.map((surah) => ({ surah, ayah })).filter(isAyahPlace);
   if (found.length > 0 || surahs.length === 0) return { found: found.map(ayahFinding) };
   return { found: [], missing: { kind: "ayah", surah: surahs[0] } };
@@ -59,7 +59,7 @@ export function findPlaces(typed: string, leniency: Leniency): Places {
     if (saysJuz) return numbers.length > 0 ? juzNumbered(first) : { found: JUZ_NUMBERS.map(juzFinding) };
     if (numbers.length === 0) return { found: saysSurah ? SURAHS.map((s) => surahFinding(s.number)) : [] };
     if (!isSurahNumber(first)) return { found: [], missing: { kind: "surah" } };
-    if (numbers.length > 1) return ayahOf([first], second);
+    if (numbers.length > 1) return findAyahIn([first], second);
     return { found: [surahFinding(first), ...(saysSurah ? [] : juzNumbered(first).found)] };
   }
 
@@ -67,9 +67,9 @@ export function findPlaces(typed: string, leniency: Leniency): Places {
   // A juz goes by the name of the surah that opens it: "juz amma".
   if (saysJuz) return { found: surahs.slice(0, 1).map((surah) => juzFinding(juzOf({ surah, ayah: 1 }))) };
   if (numbers.length === 0) return { found: surahs.map(surahFinding) };
-  if (surahs.includes(first) && numbers.length > 1) return ayahOf([first], second);
+  if (surahs.includes(first) && numbers.length > 1) return findAyahIn([first], second);
   if (surahs.includes(first) && numberComesFirst) return { found: [surahFinding(first)] };
-  return ayahOf(surahs, first);
+  return findAyahIn(surahs, first);
 }
 
 /** For a surah picker: the surahs that a query names, the best first, or all of them while it is empty. */

@@ -4,10 +4,9 @@ import type { PracticeMode, SessionPlan } from "@/types/practice";
 import type { Preferences } from "@/types/preferences";
 import type { WordPlace } from "@/types/quran";
 import { clamp } from "@/utils/clamp";
-import { formatPlace } from "@/utils/quran/places";
+import { formatPlace, spanHolds } from "@/utils/quran/places";
 import { TASHKEEL_LEVELS } from "@/utils/quran/tashkeel";
 import { formatWordPlace, wordCountOf } from "@/utils/quran/words";
-import { spanHolds } from "@/utils/routine/passages";
 
 import { startFromPosition } from "./position";
 import { isTextSource, sourceSpan, startInSurah } from "./sources";

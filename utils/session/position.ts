@@ -1,7 +1,7 @@
 import type { Position } from "@/types/learner";
 import type { SessionResult } from "@/types/practice";
+import { spanHolds } from "@/utils/quran/places";
 import { isWordPlace } from "@/utils/quran/words";
-import { spanHolds } from "@/utils/routine/passages";
 
 import { isTextSource, sourceSpan, startAfter, startInSurah, startOf, type StartingPoint } from "./sources";
 import { isLinkProblem, parseSource } from "./sourceText";

@@ -1,10 +1,10 @@
 import { audioEntriesStored } from "@/store/audioCache";
 import { type Backup, encodeBackup, readBackup, withTrueWords } from "@/store/persistence/backupFile";
 import { overviewOfRows, overviewOfState } from "@/store/persistence/overview";
-import { toInstant } from "@/store/rows";
 import { createStandInStorage, fileHolding } from "@/test/standIns/storage";
 import { bundledText } from "@/test/support/bundledText";
 import { launchData, learnerOf, NOW } from "@/test/support/learnerData";
+import { toInstant } from "@/utils/localDate";
 import { fromAyahIndex } from "@/utils/quran/places";
 
 const here = learnerOf(3);

@@ -17,13 +17,13 @@ import {
   selectReaderPositions,
 } from "@/store/positions";
 import { ratingUndone, wordRated } from "@/store/reviewEvents";
-import { toInstant } from "@/store/rows";
 import { wordPutBack, wordRemoved, wordSaved } from "@/store/savedWords";
 import { sessionRecorded } from "@/store/sessions";
 import { createStandInStorage } from "@/test/standIns/storage";
 import { bundledText } from "@/test/support/bundledText";
 import { launchData, learnerOf, NOW } from "@/test/support/learnerData";
 import type { Position, Session } from "@/types/learner";
+import { toInstant } from "@/utils/localDate";
 import { fromAyahIndex } from "@/utils/quran/places";
 import { fromWordOffset } from "@/utils/quran/words";
 

@@ -1,10 +1,16 @@
+import { MAX_BOOKMARKS } from "@/constants/limits";
 import { selectActiveDays } from "@/store/activity";
 import { bookmarkAdded } from "@/store/bookmarks";
+import { mergeRows } from "@/store/persistence/merging";
+import { positionStored } from "@/store/positions";
+import { preferencesChanged } from "@/store/preferences";
 import { wordRated } from "@/store/reviewEvents";
+import { routineChanged, startingPlaceChosen } from "@/store/routine";
 import { createStandInStorage, type StandInStorage } from "@/test/standIns/storage";
 import { launchData, learnerOf, NOW } from "@/test/support/learnerData";
 import { rewriteStored } from "@/test/support/storedData";
 import { DAY_MS } from "@/utils/localDate";
+import { fromAyahIndex } from "@/utils/quran/places";
 
 const learner = learnerOf(52);
 const TOMORROW = NOW + DAY_MS;
@@ -78,4 +84,45 @@ test("a database that the system has wiped is noticed, and recovered whole", asy
   await data.mendDamage();
   expect(await data.readAll()).toEqual(learner);
   expect(selectActiveDays(data.store.getState()).size).toBe(52);
+});
+
+test("recovering one ruined field keeps the others as they were changed since the snapshot", async () => {
+  const first = await launchData(storage, TOMORROW);
+  first.store.dispatch(preferencesChanged({ defaultWpm: 90, arabicSize: 40 }));
+  first.store.dispatch(routineChanged({ dailyMinutes: 20 }));
+  await first.snapshot(idle);
+  first.store.dispatch(preferencesChanged({ defaultWpm: 150 }));
+  first.store.dispatch(startingPlaceChosen({ surah: 18, ayah: 10 }));
+  const before = await first.readAll();
+  rewriteStored(storage, "preferences", (text) => text.replace('"arabicSize":40', '"arabicSize":"?"'));
+  rewriteStored(storage, "routine", (text) => text.replace('"dailyMinutes":20', '"dailyMinutes":"?"'));
+
+  const data = await launchData(storage, TOMORROW);
+  expect(data.status.get().damage?.tables).toEqual(["preferences", "routine"]);
+  await data.mendDamage();
+  expect(await data.readAll()).toEqual(before);
+});
+
+test("recovered positions come after newer ones, and the Reader still has three", async () => {
+  const first = await launchData(storage, TOMORROW);
+  const visit = (mode: "reader" | "guided", surah: number) =>
+    first.store.dispatch(
+      positionStored({ mode, surah, ayah: 1, wordIndex: 0, source: `surah:${surah}` }, TOMORROW + surah),
+    );
+  visit("guided", 10);
+  for (const surah of [11, 12, 13]) visit("reader", surah);
+  await first.snapshot(idle);
+  visit("reader", 14);
+  const { positions } = await first.readAll();
+  rewriteStored(storage, "positions", (text) => text.replace('"guided"', '"?"'));
+
+  const data = await launchData(storage, TOMORROW);
+  await data.mendDamage();
+  expect(data.store.getState().positions).toEqual(positions);
+});
+
+test("recovery never takes a table past its limit, and drops no row that survived", () => {
+  const bookmarks = Array.from({ length: MAX_BOOKMARKS + 1 }, (_, index) => fromAyahIndex(index));
+  const merged = mergeRows("bookmarks", bookmarks.slice(0, -1), bookmarks.slice(2));
+  expect(merged).toEqual([bookmarks[0], ...bookmarks.slice(2)]);
 });

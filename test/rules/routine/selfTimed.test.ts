@@ -1,7 +1,6 @@
 import { firstReadingTimed, readingWeeksSlice } from "@/store/readingWeeks";
-import { AYAH_COUNT, fromAyahIndex } from "@/utils/quran/places";
+import { AYAH_COUNT, fromAyahIndex, spanHolds } from "@/utils/quran/places";
 import { wordCountIn } from "@/utils/quran/words";
-import { spanHolds } from "@/utils/routine/passages";
 import { doubtAboutTime, rereadPassage, weeklyRates } from "@/utils/routine/selfTimed";
 
 test.each([50, 100, 200])("from every ayah, a passage of about %i words has 50 to 200", (wanted) => {
