@@ -6,11 +6,14 @@ import { preventAutoHideAsync } from "expo-splash-screen";
 
 import { ServicesContext } from "@/contexts/ServicesContext";
 import type { AppServices } from "@/services";
+import { loadFonts } from "@/services/fonts";
 
 const routes = require.context("./app");
 
 export function launch(services: AppServices) {
   void preventAutoHideAsync();
+  // The files then arrive while the router starts.
+  void loadFonts();
   registerRootComponent(() => (
     <ServicesContext value={services}>
       <ExpoRoot context={routes} />
