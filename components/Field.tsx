@@ -1,8 +1,9 @@
-import { useState, type ReactNode } from "react";
-import { StyleSheet, TextInput, View, type TextInputProps } from "react-native";
+import { useEffect, useRef, useState, type ReactNode } from "react";
+import { Platform, StyleSheet, TextInput, View, type TextInputProps } from "react-native";
 
 import { radius, space } from "@/constants/layout";
 import { fonts } from "@/constants/type";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { usePalette } from "@/hooks/usePalette";
 
 import { Copy } from "./Copy";
@@ -17,10 +18,24 @@ interface Props extends TextInputProps {
   error?: string;
 }
 
-export function Field({ label, icon, trailing, hint, error, style, onFocus, onBlur, ...input }: Props) {
+/** Android raises no keyboard for a field that takes the focus before its dialog's window has it. */
+const DIALOG_OPENING_MS = 300;
+
+export function Field(props: Props) {
+  const { label, icon, trailing, hint, error, autoFocus, style, onFocus, onBlur, ...input } = props;
   const palette = usePalette();
   const [hasFocus, setHasFocus] = useState(false);
   const edge = error ? palette.error : hasFocus ? palette.ink : palette.outline;
+  useAnnouncement(error);
+
+  const textInput = useRef<TextInput>(null);
+  const focusesLate = autoFocus && Platform.OS === "android";
+  useEffect(() => {
+    if (!focusesLate) return;
+    const timer = setTimeout(() => textInput.current?.focus(), DIALOG_OPENING_MS);
+    return () => clearTimeout(timer);
+  }, [focusesLate]);
+
   return (
     <View style={styles.field}>
       {!icon && <Copy kind="tag">{label}</Copy>}
@@ -33,6 +48,8 @@ export function Field({ label, icon, trailing, hint, error, style, onFocus, onBl
       >
         {icon && <Icon name={icon} size={18} tone="quiet" />}
         <TextInput
+          ref={textInput}
+          autoFocus={autoFocus && !focusesLate}
           aria-label={label}
           placeholderTextColor={palette.quiet}
           cursorColor={palette.ink}

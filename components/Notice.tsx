@@ -2,6 +2,7 @@ import type { PropsWithChildren } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { space } from "@/constants/layout";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 
 import { Copy } from "./Copy";
 import { Icon, type IconName } from "./Icon";
@@ -23,9 +24,10 @@ interface Props {
 
 /** A message in the flow of a screen. Its children are its actions: compact paper buttons. */
 export function Notice({ text, title, kind = "info", icon, testID, children }: PropsWithChildren<Props>) {
+  useAnnouncement(title ? `${title}. ${text}` : text);
   return (
     <Surface kind="sand" testID={testID} style={styles.notice}>
-      <View role={kind === "error" ? "alert" : "status"} aria-live="polite" style={styles.message}>
+      <View role={kind === "error" ? "alert" : "status"} style={styles.message}>
         <Icon name={icon ?? KINDS[kind].icon} size={18} tone={KINDS[kind].tone} />
         <View style={styles.wording}>
           {title ? <Copy kind="tag">{title}</Copy> : null}

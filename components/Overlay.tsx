@@ -1,29 +1,51 @@
-import type { PropsWithChildren } from "react";
-import { Modal, Platform, StyleSheet, View } from "react-native";
+import { createContext, use, type PropsWithChildren } from "react";
+import { Modal, Platform, StyleSheet, View, type ModalProps } from "react-native";
 
 import { usePalette } from "@/hooks/usePalette";
 
 import { ToastHost } from "./ToastHost";
 
-/** A layer over the whole app that holds the focus, and closes on Android's Back and on Escape. */
+const WHOLE_WINDOW = {
+  transparent: true,
+  statusBarTranslucent: true,
+  navigationBarTranslucent: true,
+  // A browser's modal takes the focus only once its animation has ended.
+  animationType: Platform.OS === "web" ? "none" : "fade",
+  supportedOrientations: ["portrait", "portrait-upside-down", "landscape"],
+} satisfies ModalProps;
+
+const SharesModalContext = createContext(false);
+
+/**
+ * Goes around a sheet and, after it, the dialogs that open over it. On iOS they then share one Modal,
+ * because the app freezes there when two are dismissed at once.
+ */
+export function OverlayStack({ children }: PropsWithChildren) {
+  if (Platform.OS !== "ios") return children;
+  return (
+    <Modal {...WHOLE_WINDOW}>
+      <SharesModalContext value>{children}</SharesModalContext>
+    </Modal>
+  );
+}
+
+/** A layer over the whole app that holds the focus, and closes on Android's Back and on any kind of Escape. */
 export function Overlay({
   label,
   onClose,
   children,
 }: PropsWithChildren<{ label: string; onClose: () => void }>) {
-  return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      // A browser's modal takes the focus only once its animation has ended.
-      animationType={Platform.OS === "web" ? "none" : "fade"}
-      supportedOrientations={["portrait", "portrait-upside-down", "landscape"]}
-      aria-label={label}
-      onRequestClose={() => onClose()}
-    >
+  const close = () => onClose();
+  const layer = (
+    <View accessibilityViewIsModal onAccessibilityEscape={close} style={StyleSheet.absoluteFill}>
       {children}
       <ToastHost />
+    </View>
+  );
+  if (use(SharesModalContext)) return layer;
+  return (
+    <Modal {...WHOLE_WINDOW} aria-label={label} onRequestClose={close}>
+      {layer}
     </Modal>
   );
 }

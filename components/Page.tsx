@@ -5,6 +5,7 @@ import { column, space, TOUCH_TARGET } from "@/constants/layout";
 import { commonStrings } from "@/constants/strings/common";
 import { goBack } from "@/hooks/navigation";
 import { useAndroidBack } from "@/hooks/useAndroidBack";
+import { useNoSwipeBack } from "@/hooks/useNoSwipeBack";
 import { usePalette } from "@/hooks/usePalette";
 import { useStrings } from "@/hooks/useStrings";
 
@@ -17,7 +18,7 @@ import { ScrollColumn } from "./ScrollColumn";
 interface Props {
   title: string;
   subtitle?: string;
-  /** Takes over the back arrow and Android's Back. */
+  /** Takes over the back arrow and Android's Back, and turns off iOS's swipe back. */
   onBack?: () => void;
   /** One round button, opposite the back arrow. */
   action?: ReactNode;
@@ -34,6 +35,7 @@ export function Page(props: PropsWithChildren<Props>) {
   const { title, subtitle, onBack, action, footer, dock, scroll = true, children } = props;
   const t = useStrings(commonStrings);
   useAndroidBack(onBack);
+  useNoSwipeBack(onBack !== undefined);
   return (
     <Paper>
       <View style={[styles.ruled, { borderColor: usePalette().border }]}>

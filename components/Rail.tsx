@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import type { Tone } from "@/constants/colors";
 import { radius } from "@/constants/layout";
 import { usePalette } from "@/hooks/usePalette";
+import { clamp } from "@/utils/clamp";
 
 interface Props {
   /** From 0 to 1. */
@@ -18,7 +19,7 @@ interface Props {
 
 export function Rail({ share, label, tone = "ink", trackTone = "selected", children }: Props) {
   const palette = usePalette();
-  const percent = Math.min(100, Math.max(0, share * 100));
+  const percent = clamp(share * 100, { min: 0, max: 100 });
   return (
     <View
       {...(label

@@ -4,6 +4,7 @@ import Svg, { Circle } from "react-native-svg";
 
 import { space } from "@/constants/layout";
 import { usePalette } from "@/hooks/usePalette";
+import { clamp } from "@/utils/clamp";
 
 const SIZE = 140;
 const CIRCLE = { cx: SIZE / 2, cy: SIZE / 2, r: 66, strokeWidth: 8, fill: "none" };
@@ -12,7 +13,7 @@ const LENGTH = 2 * Math.PI * CIRCLE.r;
 /** The result ring, filled to `share` (0 to 1) around a figure. It grows with the system's text size. */
 export function Ring({ share, children }: PropsWithChildren<{ share: number }>) {
   const palette = usePalette();
-  const size = SIZE * Math.min(2, Math.max(1, useWindowDimensions().fontScale));
+  const size = SIZE * clamp(useWindowDimensions().fontScale, { min: 1, max: 2 });
   return (
     <View style={[styles.ring, { width: size, height: size }]}>
       <View aria-hidden style={styles.fromTheTop}>

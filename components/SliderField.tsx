@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { space, TOUCH_TARGET } from "@/constants/layout";
 import { usePalette } from "@/hooks/usePalette";
+import { clamp } from "@/utils/clamp";
 
 import { Copy } from "./Copy";
 import { keyProps } from "./keyProps";
@@ -13,7 +14,7 @@ export function SliderField(props: StepperProps) {
   const { label, value, valueText, min, max, step = 1, onChange } = props;
   const palette = usePalette();
   // In a browser the slider reports NaN at the window's left edge.
-  const change = (next: number) => onChange(Math.min(max, Math.max(min, next || min)));
+  const change = (next: number) => onChange(clamp(next || min, { min, max }));
   const decrease = () => change(value - step);
   const increase = () => change(value + step);
 
@@ -29,7 +30,8 @@ export function SliderField(props: StepperProps) {
         <View
           accessible
           tabIndex={0}
-          role="slider"
+          // iOS has no trait for the role "slider". A browser turns this into it.
+          accessibilityRole="adjustable"
           aria-label={label}
           aria-valuemin={min}
           aria-valuemax={max}

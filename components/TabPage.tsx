@@ -9,26 +9,18 @@ import { ScrollColumn } from "./ScrollColumn";
 
 interface Props {
   title: string;
-  subtitle?: string;
   action?: ReactNode;
   /** Off for children that scroll themselves: they get the whole column, with no gutters. */
   scroll?: boolean;
 }
 
 /** One of the three tabs, under its large title. */
-export function TabPage({ title, subtitle, action, scroll = true, children }: PropsWithChildren<Props>) {
+export function TabPage({ title, action, scroll = true, children }: PropsWithChildren<Props>) {
   const heading = (
     <View style={[styles.heading, !scroll && styles.inset]}>
-      <View style={styles.titles}>
-        <Copy kind="title" role="heading">
-          {title}
-        </Copy>
-        {subtitle ? (
-          <Copy kind="detail" tone="second">
-            {subtitle}
-          </Copy>
-        ) : null}
-      </View>
+      <Copy kind="title" role="heading" style={styles.title}>
+        {title}
+      </Copy>
       {action}
     </View>
   );
@@ -52,7 +44,7 @@ export function TabPage({ title, subtitle, action, scroll = true, children }: Pr
 const styles = StyleSheet.create({
   heading: { flexDirection: "row", alignItems: "center", gap: space.md },
   inset: { padding: GUTTER, paddingBottom: space.md },
-  titles: { flex: 1 },
+  title: { flex: 1 },
   blocks: { gap: space.md },
   body: { ...column, flex: 1 },
 });

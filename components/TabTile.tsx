@@ -7,6 +7,9 @@ import { usePalette } from "@/hooks/usePalette";
 import { Copy } from "./Copy";
 import { Icon, type IconName } from "./Icon";
 
+/** iOS has no trait for a tab: its own tab bars hold buttons. */
+const PHONE_ROLE = Platform.OS === "ios" ? "button" : "tab";
+
 export function TabTile({
   icon,
   label,
@@ -21,7 +24,7 @@ export function TabTile({
       aria-label={label}
       {...(Platform.OS === "web"
         ? { role: "link", "aria-current": isFocused && "page" }
-        : { role: "tab", "aria-selected": isFocused })}
+        : { role: PHONE_ROLE, "aria-selected": isFocused })}
       style={({ pressed }) => [styles.tile, (isFocused || pressed) && { backgroundColor: palette.barBorder }]}
     >
       <Icon name={icon} tone={tone} />

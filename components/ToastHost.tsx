@@ -1,9 +1,10 @@
 import { use, useEffect, useId } from "react";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { GUTTER, radius, space } from "@/constants/layout";
 import { ShownToastContext, ToastControlsContext } from "@/contexts/ToastProvider";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { usePalette } from "@/hooks/usePalette";
 
 import { Copy } from "./Copy";
@@ -22,9 +23,7 @@ export function ToastHost() {
   const bottom = useSafeAreaInsets().bottom + LIFT;
 
   useEffect(() => claim(id), [claim, id]);
-  useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message.text);
-  }, [message]);
+  useAnnouncement(message?.text);
 
   if (!message) return null;
   const { text, action } = message;

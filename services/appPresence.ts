@@ -1,13 +1,15 @@
 import { AppState, Platform } from "react-native";
 
-/** Calls back when the app is no longer in front. Android reports its notification shade only as "blur". */
+/** Calls back when the app is no longer in front. */
 export function watchLeaving(onLeave: () => void) {
   const change = AppState.addEventListener("change", (state) => state !== "active" && onLeave());
-  const blur = Platform.OS === "android" ? AppState.addEventListener("blur", onLeave) : undefined;
-  return () => {
-    change.remove();
-    blur?.remove();
-  };
+  return () => change.remove();
+}
+
+/** Android's only sign of its notification shade. It also comes when one of the app's own sheets opens. */
+export function watchBlur(onBlur: () => void) {
+  const blur = Platform.OS === "android" ? AppState.addEventListener("blur", onBlur) : undefined;
+  return () => blur?.remove();
 }
 
 export function watchReturning(onReturn: () => void) {

@@ -36,14 +36,16 @@ export function KhatamGrid({ juz, onOpen }: { juz: Share[]; onOpen: (place: Ayah
   const measure = ({ nativeEvent }: LayoutChangeEvent) =>
     setTextScale(Math.max(1, Math.floor(nativeEvent.layout.height) / typeScale.tag.lineHeight));
   const columns = columnsIn(useWindowDimensions().width / textScale);
-  const across = (cells: number) => `${(100 * cells) / columns}%`;
-  const down = (cells: number) => `${(100 * cells * columns) / juz.length}%`;
+  // In points, because Android does not redraw a shape given in percentages when the window changes.
+  const [width, setWidth] = useState(0);
+  const across = (cells: number) => (cells * width) / columns;
+  const down = (cells: number) => cells * ROW_HEIGHT * textScale;
   const rows = Array.from({ length: juz.length / columns }, (_, row) => row * columns);
 
   return (
-    <View>
+    <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
       <View aria-hidden style={StyleSheet.absoluteFill}>
-        <Svg width="100%" height="100%">
+        <Svg width={width} height={down(rows.length)}>
           {juz.map(({ percent }, index) => (
             <Rect
               key={index}
@@ -59,7 +61,7 @@ export function KhatamGrid({ juz, onOpen }: { juz: Share[]; onOpen: (place: Ayah
         </Svg>
       </View>
       {rows.map((start) => (
-        <View key={start} style={[styles.row, { height: ROW_HEIGHT * textScale }]}>
+        <View key={start} style={[styles.row, { height: down(1) }]}>
           {juz.slice(start, start + columns).map(({ percent, resumeAt }, column) => (
             <Tappable
               key={column}

@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import { useState } from "react";
 
 import { NoteDialog } from "@/components/bookmarks/NoteDialog";
+import { OverlayStack } from "@/components/Overlay";
 import { LinkRow, RowGroup } from "@/components/Rows";
 import { Section } from "@/components/Section";
 import { Sheet } from "@/components/Sheet";
@@ -38,24 +39,26 @@ export function AyahSheet({ place, onClose }: { place: AyahPlace; onClose: () =>
   }
 
   return (
-    <Sheet title={formatNamedPlace(place)} onClose={onClose}>
-      <Section title={t.fromHere}>
-        <RowGroup>
-          <LinkRow label={modes.recognition} onPress={() => practise("recognition")} />
-          <LinkRow label={modes.guided} onPress={() => practise("guided")} />
-        </RowGroup>
-      </Section>
-      <Section title={one}>
-        <RowGroup>
-          <LinkRow
-            icon="edit-3"
-            label={bookmark?.note ? editNote : addNote}
-            detail={bookmark?.note}
-            onPress={openNote}
-          />
-        </RowGroup>
-      </Section>
+    <OverlayStack>
+      <Sheet title={formatNamedPlace(place)} onClose={onClose}>
+        <Section title={t.fromHere}>
+          <RowGroup>
+            <LinkRow label={modes.recognition} onPress={() => practise("recognition")} />
+            <LinkRow label={modes.guided} onPress={() => practise("guided")} />
+          </RowGroup>
+        </Section>
+        <Section title={one}>
+          <RowGroup>
+            <LinkRow
+              icon="edit-3"
+              label={bookmark?.note ? editNote : addNote}
+              detail={bookmark?.note}
+              onPress={openNote}
+            />
+          </RowGroup>
+        </Section>
+      </Sheet>
       {isNoting && bookmark && <NoteDialog bookmark={bookmark} onClose={() => setIsNoting(false)} />}
-    </Sheet>
+    </OverlayStack>
   );
 }

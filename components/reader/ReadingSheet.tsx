@@ -1,6 +1,7 @@
 import { useState } from "react";
 
 import { Dialog } from "@/components/Dialog";
+import { OverlayStack } from "@/components/Overlay";
 import { MeaningSettings } from "@/components/quran/MeaningSettings";
 import { ControlRow, LinkRow, RowGroup } from "@/components/Rows";
 import { Sheet } from "@/components/Sheet";
@@ -38,23 +39,25 @@ export function ReadingSheet({ surah, onJump, onClose }: Props) {
   }
 
   return (
-    <Sheet title={t.options} onClose={onClose}>
-      <RowGroup>
-        <ControlRow>
-          <ArabicSizeField />
-        </ControlRow>
-      </RowGroup>
-      <MeaningSettings />
-      <RowGroup>
-        <LinkRow label={t.goToAyah} onPress={() => setQuestion("ayah")} />
-        <LinkRow
-          icon="rotate-ccw"
-          label={t.markUnread}
-          detail={t.ayahsRead(read, total)}
-          disabled={read === 0}
-          onPress={() => setQuestion("unread")}
-        />
-      </RowGroup>
+    <OverlayStack>
+      <Sheet title={t.options} onClose={onClose}>
+        <RowGroup>
+          <ControlRow>
+            <ArabicSizeField />
+          </ControlRow>
+        </RowGroup>
+        <MeaningSettings />
+        <RowGroup>
+          <LinkRow label={t.goToAyah} onPress={() => setQuestion("ayah")} />
+          <LinkRow
+            icon="rotate-ccw"
+            label={t.markUnread}
+            detail={t.ayahsRead(read, total)}
+            disabled={read === 0}
+            onPress={() => setQuestion("unread")}
+          />
+        </RowGroup>
+      </Sheet>
       {question === "ayah" && <GoToAyahDialog surah={surah} onGo={jump} onCancel={dismiss} />}
       {question === "unread" && (
         <Dialog
@@ -64,6 +67,6 @@ export function ReadingSheet({ surah, onJump, onClose }: Props) {
           onCancel={dismiss}
         />
       )}
-    </Sheet>
+    </OverlayStack>
   );
 }

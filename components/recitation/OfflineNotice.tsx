@@ -7,17 +7,19 @@ import { Surface } from "@/components/Surface";
 import { space } from "@/constants/layout";
 import { commonStrings } from "@/constants/strings/common";
 import { recitationStrings } from "@/constants/strings/recitation";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useStrings } from "@/hooks/useStrings";
 
 /** One line high where it fits, because in a player bar it takes its room from the text. */
 export function OfflineNotice({ onRetry }: { onRetry: () => void }) {
   const t = useStrings(recitationStrings);
   const { tryAgain } = useStrings(commonStrings);
+  useAnnouncement(t.offline);
   return (
     <Surface kind="sand" style={styles.notice}>
       <View style={styles.message}>
         <Icon name="wifi-off" size={18} tone="bronze" />
-        <Copy role="alert" aria-live="polite" kind="detail" tone="second" style={styles.text}>
+        <Copy role="alert" kind="detail" tone="second" style={styles.text}>
           {t.offline}
         </Copy>
       </View>

@@ -36,5 +36,5 @@ export function ReadingTimes({ times, words }: { times: readonly number[]; words
 
 const styles = StyleSheet.create({
   times: { flexDirection: "row", flexWrap: "wrap", paddingHorizontal: space.lg },
-  time: { flexGrow: 1, minWidth: "30%", gap: space.sm },
+  time: { flexGrow: 1, minWidth: 76, gap: space.sm },
 });

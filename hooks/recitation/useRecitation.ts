@@ -47,16 +47,5 @@ export function useRecitation() {
   useOnLeaveApp(pause);
   useStayAwake(playing);
 
-  return {
-    place: cue?.place,
-    last: cue?.last,
-    playing,
-    waiting,
-    unavailable,
-    play,
-    pause,
-    resume,
-    stop,
-    retry,
-  };
+  return { place: cue?.place, playing, waiting, unavailable, play, pause, resume, stop, retry };
 }

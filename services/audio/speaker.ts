@@ -1,4 +1,5 @@
-import { createAudioPlayer, setAudioModeAsync, type AudioStatus } from "expo-audio";
+import { createAudioPlayer, setAudioModeAsync, setIsAudioActiveAsync, type AudioStatus } from "expo-audio";
+import { Platform } from "react-native";
 
 export interface SoundRequest {
   uri: string;
@@ -70,11 +71,22 @@ function startSound({ uri, speed, from, onEnd, onError }: SoundRequest, modeSet:
   };
 }
 
+/** Longer than the gap between two ayahs. */
+const HAND_BACK_AFTER_MS = 1000;
+
+/** Lets the app that the recitation interrupted go on. On Android the same call would forbid all later sound. */
+function handSpeakerBack() {
+  if (Platform.OS === "ios") setIsAudioActiveAsync(false).catch(() => {});
+}
+
 export function createSpeaker(): Speaker {
   let modeSet: Promise<void> | undefined;
+  let handBack: ReturnType<typeof setTimeout> | undefined;
+  const sounding = new Set<Sound>();
 
   return {
     play(request) {
+      clearTimeout(handBack);
       modeSet ??= setAudioModeAsync({
         playsInSilentMode: true,
         shouldPlayInBackground: false,
@@ -83,7 +95,16 @@ export function createSpeaker(): Speaker {
         // It still plays in the default mode, and the next sound asks again.
         modeSet = undefined;
       });
-      return startSound(request, modeSet);
+      const sound = startSound(request, modeSet);
+      sounding.add(sound);
+      return {
+        ...sound,
+        stop() {
+          if (!sounding.delete(sound)) return;
+          sound.stop();
+          if (sounding.size === 0) handBack = setTimeout(handSpeakerBack, HAND_BACK_AFTER_MS);
+        },
+      };
     },
   };
 }

@@ -5,7 +5,7 @@ import { systemClock } from "@/services/clock";
 import { encodeBackup } from "@/store/persistence/backupFile";
 import { createStandInStorage, failing, fileHolding, type StandInStorage } from "@/test/standIns/storage";
 import { learnerOf, NOW } from "@/test/support/learnerData";
-import { pass, renderApp, setAppState } from "@/test/support/renderApp";
+import { pass, renderApp, setAppState, TAB_ROLE } from "@/test/support/renderApp";
 import { rewriteStored, storedRows } from "@/test/support/storedData";
 import { createTestServices } from "@/test/support/testServices";
 
@@ -80,7 +80,7 @@ describe("an error while drawing leads back Home", () => {
     expect(screen.getByText("Something went wrong")).toBeOnTheScreen();
     broken.mockRestore();
     await press("Go to Home");
-    expect(screen.getByRole("tab", { name: "Home", selected: true })).toBeOnTheScreen();
+    expect(screen.getByRole(TAB_ROLE, { name: "Home", selected: true })).toBeOnTheScreen();
   }
 
   test.each(["/progress", "/review"])("from %s", async (link) => {

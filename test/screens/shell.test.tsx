@@ -1,6 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import { pass, renderApp } from "@/test/support/renderApp";
+import { pass, renderApp, TAB_ROLE } from "@/test/support/renderApp";
 import { createTestServices } from "@/test/support/testServices";
 
 test("an unknown link says so and leads Home", async () => {
@@ -13,5 +13,5 @@ test("an unknown link says so and leads Home", async () => {
 
 test("a French phone starts in French", async () => {
   await renderApp("/", createTestServices({ locale: "fr" }));
-  expect(screen.getByRole("tab", { name: "Accueil", selected: true })).toBeOnTheScreen();
+  expect(screen.getByRole(TAB_ROLE, { name: "Accueil", selected: true })).toBeOnTheScreen();
 });

@@ -1,9 +1,11 @@
 import { act, renderRouter } from "expo-router/testing-library";
-import { AppState } from "react-native";
+import { AppState, Platform } from "react-native";
 
 import { ServicesContext } from "@/contexts/ServicesContext";
 
 import { createTestServices } from "./testServices";
+
+export const TAB_ROLE = Platform.OS === "ios" ? "button" : "tab";
 
 const appStateListeners = new Set();
 

@@ -2,7 +2,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 
 import { firstAyahsRead, sessionAt, wordDueAt } from "@/test/support/learnerRows";
 import { press } from "@/test/screens/session/steps";
-import { pass, setAppState } from "@/test/support/renderApp";
+import { pass, setAppState, TAB_ROLE } from "@/test/support/renderApp";
 import { travelTo } from "@/test/support/timeZone";
 import { DAY_MS, MINUTE_MS } from "@/utils/localDate";
 import { expectFigures, NOON, openWith } from "./learner";
@@ -16,7 +16,7 @@ test("check 11: a session yesterday and a review today make a streak of 2", asyn
   for (const name of ["Review", "Again", "Done"]) await press(name);
   expectFigures({ streak: 2 });
   expect(screen.getByLabelText("Practised this week: Tuesday, Wednesday")).toBeOnTheScreen();
-  await press("Home", "tab");
+  await press("Home", TAB_ROLE);
   expectFigures({ streak: 2 });
 });
 

@@ -4,14 +4,14 @@ import { heavyLearner } from "@/dev/heavyLearner";
 import { bundledText } from "@/test/support/bundledText";
 import { wordDueAt } from "@/test/support/learnerRows";
 import { press } from "@/test/screens/session/steps";
-import { pass, renderApp } from "@/test/support/renderApp";
+import { pass, renderApp, TAB_ROLE } from "@/test/support/renderApp";
 import { MINUTE_MS } from "@/utils/localDate";
 import { expectFigures, NOON, openWith } from "./learner";
 
 const type = (text: string) => fireEvent.changeText(screen.getByLabelText(/^(Type|Saisissez)/), text);
 
 async function expectFreshFigures() {
-  await press("Progress", "tab");
+  await press("Progress", TAB_ROLE);
   expectFigures({ streak: 0, due: 0, saved: 0, session: 0, read: 0 });
 }
 

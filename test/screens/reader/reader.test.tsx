@@ -1,5 +1,5 @@
 import { fireEvent, screen, within } from "@testing-library/react-native";
-import { View } from "react-native";
+import { AccessibilityInfo, Modal, Platform, View } from "react-native";
 
 import { SwipeRow } from "@/components/SwipeRow";
 import { createStandInStorage } from "@/test/standIns/storage";
@@ -100,9 +100,26 @@ describe("the Reader", () => {
     await fire(screen.getByLabelText(/^Ayah number/), "changeText", "300");
     await press("Go");
     expect(screen.getByText("Al-Baqarah has 286 ayahs")).toBeOnTheScreen();
+    expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenLastCalledWith(
+      "Al-Baqarah has 286 ayahs",
+      { queue: true },
+    );
+    // iOS freezes when two close together.
+    expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(Platform.OS === "ios" ? 1 : 2);
     await fire(screen.getByLabelText(/^Ayah number/), "changeText", " ٢٠٠");
     await press("Go");
     expect([app.places("ayahsRead"), app.places("positions")]).toEqual([["2:1", "2:2"], ["2:200"]]);
+  });
+
+  test("the recitation goes on under a sheet, and pauses when the app is left", async () => {
+    await open("/reader/103");
+    await press("Play from 103:1");
+    await press("Reading settings");
+    await setAppState("blur");
+    await fire(screen.getByText("Go to ayah"), "accessibilityEscape");
+    expect(screen.getByRole("button", { name: "Pause recitation" })).toBeOnTheScreen();
+    await setAppState("background");
+    expect(screen.getByRole("button", { name: "Play recitation" })).toBeOnTheScreen();
   });
 
   test("a short surah is read after 3 s on screen, and time in the background does not count", async () => {

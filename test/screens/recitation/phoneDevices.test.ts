@@ -1,14 +1,19 @@
-import { createAudioPlayer, setAudioModeAsync } from "expo-audio";
+import { createAudioPlayer, setAudioModeAsync, setIsAudioActiveAsync } from "expo-audio";
 import { File } from "expo-file-system";
 import { readFileSync } from "node:fs";
+import { Platform } from "react-native";
 
 import { createAudioDevices } from "@/services/audio/devices";
 import { isWholeMp3 } from "@/utils/recitation/mp3";
 
-jest.mock("expo-audio", () => ({ createAudioPlayer: jest.fn(), setAudioModeAsync: jest.fn(async () => {}) }));
+jest.mock("expo-audio", () => ({
+  createAudioPlayer: jest.fn(),
+  setAudioModeAsync: jest.fn(async () => {}),
+  setIsAudioActiveAsync: jest.fn(async () => {}),
+}));
 
 const clip = new Uint8Array(readFileSync("test/standIns/ticks.mp3"));
-const settled = () => new Promise((resolve) => setTimeout(resolve));
+const settled = () => jest.advanceTimersByTimeAsync(0);
 
 // expo-file-system's own in-memory disk serves here; only the transfer is ours.
 describe("the phone's audio files", () => {
@@ -55,7 +60,10 @@ describe("the phone's audio files", () => {
 });
 
 describe("the speaker", () => {
-  function play(from = 0) {
+  beforeEach(() => void jest.useFakeTimers());
+  afterEach(() => void jest.useRealTimers());
+
+  function play(from = 0, speaker = createAudioDevices().speaker) {
     const calls: string[] = [];
     const noted =
       (name: string) =>
@@ -79,7 +87,7 @@ describe("the speaker", () => {
       onEnd: noted("onEnd"),
       onError: noted("onError"),
     };
-    const sound = createAudioDevices().speaker.play(request);
+    const sound = speaker.play(request);
     return { calls, player, sound, report: player.addListener.mock.calls[0][1] };
   }
 
@@ -106,6 +114,18 @@ describe("the speaker", () => {
     sound.stop();
     await settled();
     expect(calls).toEqual(["pause", "remove", "release"]);
+  });
+
+  test("iOS hands the speaker back after the last sound, and not between two", () => {
+    const { speaker } = createAudioDevices();
+    play(0, speaker).sound.stop();
+    jest.advanceTimersByTime(500);
+    const { sound } = play(0, speaker);
+    jest.advanceTimersByTime(5000);
+    expect(setIsAudioActiveAsync).not.toHaveBeenCalled();
+    sound.stop();
+    jest.advanceTimersByTime(1000);
+    expect(jest.mocked(setIsAudioActiveAsync).mock.calls).toEqual(Platform.OS === "ios" ? [[false]] : []);
   });
 
   test("a refusal to play during a call counts as held, not as a bad file", async () => {
