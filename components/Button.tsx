@@ -40,6 +40,11 @@ export function Button({ label, kind = "ink", icon, compact, style, ...tappable 
   );
 }
 
+/** A word opposite a page's back arrow. */
+export function HeaderButton(props: Pick<Props, "label" | "onPress">) {
+  return <Button compact kind="plain" {...props} style={styles.narrow} />;
+}
+
 const styles = StyleSheet.create({
   button: {
     flexDirection: "row",
@@ -50,6 +55,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
     borderRadius: radius.control,
   },
+  narrow: { paddingHorizontal: space.sm },
   tall: { minHeight: 56 },
   label: { flexShrink: 1 },
 });

@@ -72,5 +72,5 @@ const styles = StyleSheet.create({
   track: { padding: space.xs, borderRadius: radius.control },
   option: { justifyContent: "center", maxWidth: "100%", paddingVertical: space.xs },
   chip: { paddingHorizontal: space.lg, borderRadius: radius.pill },
-  segment: { flexGrow: 1, paddingHorizontal: space.sm, borderRadius: radius.small },
+  segment: { flexGrow: 1, paddingHorizontal: 6, borderRadius: radius.small },
 });

@@ -1,4 +1,4 @@
-import { createContext, use, type PropsWithChildren } from "react";
+import { createContext, use, type PropsWithChildren, type ReactNode } from "react";
 import { Modal, Platform, StyleSheet, View, type ModalProps } from "react-native";
 
 import { usePalette } from "@/hooks/usePalette";
@@ -17,14 +17,25 @@ const WHOLE_WINDOW = {
 const SharesModalContext = createContext(false);
 
 /**
- * Goes around a sheet and, after it, the dialogs that open over it. On iOS they then share one Modal,
+ * A sheet, and the dialog that may be open over it. On iOS they share one Modal,
  * because the app freezes there when two are dismissed at once.
  */
-export function OverlayStack({ children }: PropsWithChildren) {
-  if (Platform.OS !== "ios") return children;
+export function OverlayStack({ dialog, children }: PropsWithChildren<{ dialog: ReactNode }>) {
+  if (Platform.OS !== "ios")
+    return (
+      <>
+        {children}
+        {dialog}
+      </>
+    );
   return (
     <Modal {...WHOLE_WINDOW}>
-      <SharesModalContext value>{children}</SharesModalContext>
+      <SharesModalContext value>
+        <View aria-hidden={Boolean(dialog)} collapsable={false} style={StyleSheet.absoluteFill}>
+          {children}
+        </View>
+        {dialog}
+      </SharesModalContext>
     </Modal>
   );
 }
@@ -37,9 +48,9 @@ export function Overlay({
 }: PropsWithChildren<{ label: string; onClose: () => void }>) {
   const close = () => onClose();
   const layer = (
-    <View accessibilityViewIsModal onAccessibilityEscape={close} style={StyleSheet.absoluteFill}>
+    <View collapsable={false} onAccessibilityEscape={close} style={StyleSheet.absoluteFill}>
       {children}
-      <ToastHost />
+      <ToastHost edge="top" />
     </View>
   );
   if (use(SharesModalContext)) return layer;

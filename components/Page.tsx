@@ -9,6 +9,7 @@ import { useNoSwipeBack } from "@/hooks/useNoSwipeBack";
 import { usePalette } from "@/hooks/usePalette";
 import { useStrings } from "@/hooks/useStrings";
 
+import { BarText } from "./BarText";
 import { Copy } from "./Copy";
 import { Paper } from "./Paper";
 import { PinnedFooter } from "./PinnedFooter";
@@ -20,7 +21,7 @@ interface Props {
   subtitle?: string;
   /** Takes over the back arrow and Android's Back, and turns off iOS's swipe back. */
   onBack?: () => void;
-  /** One round button, opposite the back arrow. */
+  /** One RoundButton or HeaderButton, opposite the back arrow. */
   action?: ReactNode;
   /** Buttons pinned at the bottom. */
   footer?: ReactNode;
@@ -41,17 +42,19 @@ export function Page(props: PropsWithChildren<Props>) {
       <View style={[styles.ruled, { borderColor: usePalette().border }]}>
         <View style={styles.header}>
           <RoundButton icon="arrow-left" label={t.back} onPress={onBack ?? goBack} />
-          <View style={styles.titles}>
-            <Copy kind="section" centered role="heading">
-              {title}
-            </Copy>
-            {subtitle ? (
-              <Copy kind="caption" tone="quiet" centered>
-                {subtitle}
+          <BarText>
+            <View style={styles.titles}>
+              <Copy kind="section" centered role="heading">
+                {title}
               </Copy>
-            ) : null}
-          </View>
-          <View style={styles.action}>{action}</View>
+              {subtitle ? (
+                <Copy kind="caption" tone="quiet" centered>
+                  {subtitle}
+                </Copy>
+              ) : null}
+            </View>
+            <View style={styles.action}>{action}</View>
+          </BarText>
         </View>
       </View>
       {scroll ? <ScrollColumn>{children}</ScrollColumn> : <View style={styles.body}>{children}</View>}

@@ -13,7 +13,7 @@ const LENGTH = 2 * Math.PI * CIRCLE.r;
 /** The result ring, filled to `share` (0 to 1) around a figure. It grows with the system's text size. */
 export function Ring({ share, children }: PropsWithChildren<{ share: number }>) {
   const palette = usePalette();
-  const size = SIZE * clamp(useWindowDimensions().fontScale, { min: 1, max: 2 });
+  const size = SIZE * clamp(useWindowDimensions().fontScale, { min: 1, max: 1.6 });
   return (
     <View style={[styles.ring, { width: size, height: size }]}>
       <View aria-hidden style={styles.fromTheTop}>

@@ -1,5 +1,5 @@
 import { Children, type PropsWithChildren, type ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import type { Tone } from "@/constants/colors";
 import { radius, space } from "@/constants/layout";
@@ -16,6 +16,9 @@ interface Wording {
   detail?: string;
   tone?: Tone;
 }
+
+/** Text so large that one word can take the whole width of a row. */
+const useIsTextHuge = () => useWindowDimensions().fontScale > 1.5;
 
 /** A card of rows parted by hairlines. */
 export function RowGroup({ children }: PropsWithChildren) {
@@ -61,7 +64,7 @@ type LinkProps = Wording & TappableProps & { value?: string; icon?: IconName };
 /** A row that opens something or, with another icon than the chevron, does something. */
 export function LinkRow({ label, detail, tone, value, icon = "chevron-right", ...tappable }: LinkProps) {
   return (
-    <Tappable {...tappable} style={styles.row}>
+    <Tappable {...tappable} style={[styles.row, useIsTextHuge() && styles.tight]}>
       <RowWording label={label} detail={detail} tone={tone} />
       {value ? (
         <Copy kind="tag" tone="second" style={styles.value}>
@@ -91,7 +94,7 @@ export function ToggleRow({ value, onChange, disabled, ...wording }: ToggleProps
         haptics.select();
         onChange(!value);
       }}
-      style={styles.row}
+      style={[styles.row, useIsTextHuge() && styles.wrapped]}
     >
       <RowWording {...wording} />
       <View style={[styles.track, track, value && styles.trackOn]}>
@@ -112,6 +115,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
   },
+  tight: { gap: 0, paddingRight: space.xs },
+  wrapped: { flexWrap: "wrap", justifyContent: "flex-end" },
   controlRow: { padding: space.lg, gap: space.md },
   wording: { flexGrow: 1, flexShrink: 1, gap: 2 },
   value: { maxWidth: "50%", textAlign: "right" },

@@ -1,9 +1,11 @@
 import type { TabTriggerSlotProps } from "expo-router/ui";
 import { Platform, Pressable, StyleSheet } from "react-native";
 
-import { space } from "@/constants/layout";
+import { space, TOUCH_TARGET } from "@/constants/layout";
+import { useIsLowWindow } from "@/hooks/useIsLowWindow";
 import { usePalette } from "@/hooks/usePalette";
 
+import { BarText } from "./BarText";
 import { Copy } from "./Copy";
 import { Icon, type IconName } from "./Icon";
 
@@ -17,6 +19,7 @@ export function TabTile({
   ...trigger
 }: TabTriggerSlotProps & { icon: IconName; label: string }) {
   const palette = usePalette();
+  const isLow = useIsLowWindow();
   const tone = isFocused ? "text" : "second";
   return (
     <Pressable
@@ -25,12 +28,18 @@ export function TabTile({
       {...(Platform.OS === "web"
         ? { role: "link", "aria-current": isFocused && "page" }
         : { role: PHONE_ROLE, "aria-selected": isFocused })}
-      style={({ pressed }) => [styles.tile, (isFocused || pressed) && { backgroundColor: palette.barBorder }]}
+      style={({ pressed }) => [
+        styles.tile,
+        isLow && styles.low,
+        (isFocused || pressed) && { backgroundColor: palette.barBorder },
+      ]}
     >
       <Icon name={icon} tone={tone} />
-      <Copy kind="caption" tone={tone} maxFontSizeMultiplier={1.4}>
-        {label}
-      </Copy>
+      <BarText>
+        <Copy kind="caption" tone={tone}>
+          {label}
+        </Copy>
+      </BarText>
     </Pressable>
   );
 }
@@ -45,4 +54,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.sm,
     borderRadius: 18,
   },
+  low: { minHeight: TOUCH_TARGET, flexDirection: "row", gap: space.sm, paddingHorizontal: space.lg },
 });

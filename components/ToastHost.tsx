@@ -10,17 +10,20 @@ import { usePalette } from "@/hooks/usePalette";
 import { Copy } from "./Copy";
 import { Tappable } from "./Tappable";
 
-/** Clears the tab bar, a pinned button and the player bar. */
-const LIFT = 96;
+/** At the bottom it clears the tab bar, a pinned button and the player bar. */
+const CLEARANCE = { top: space.xs, bottom: 96 };
 
-/** Draws the toast. A sheet or dialog covers the app's host, so each has its own, and the newest draws. */
-export function ToastHost() {
+/**
+ * Draws the toast. A sheet or dialog covers the app's host, so each has its own, at the top and clear of
+ * its controls, and the newest draws.
+ */
+export function ToastHost({ edge = "bottom" }: { edge?: "top" | "bottom" }) {
   const id = useId();
   const { claim, hide } = use(ToastControlsContext);
   const shown = use(ShownToastContext);
   const message = shown.host === id ? shown.message : undefined;
   const backgroundColor = usePalette().ink;
-  const bottom = useSafeAreaInsets().bottom + LIFT;
+  const clearance = useSafeAreaInsets()[edge] + CLEARANCE[edge];
 
   useEffect(() => claim(id), [claim, id]);
   useAnnouncement(message?.text);
@@ -28,7 +31,7 @@ export function ToastHost() {
   if (!message) return null;
   const { text, action } = message;
   return (
-    <View style={[styles.place, { bottom }]}>
+    <View style={[styles.place, { [edge]: clearance }]}>
       <View style={[styles.toast, !action && styles.untouchable, { backgroundColor }]}>
         <Copy role="alert" kind="tag" tone="onInk" style={styles.text}>
           {text}

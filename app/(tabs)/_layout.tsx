@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { TabTile } from "@/components/TabTile";
 import { space } from "@/constants/layout";
 import { commonStrings } from "@/constants/strings/common";
+import { useIsLowWindow } from "@/hooks/useIsLowWindow";
 import { usePalette } from "@/hooks/usePalette";
 import { useStrings } from "@/hooks/useStrings";
 
@@ -19,13 +20,17 @@ const BAR_PADDING = 13;
 export default function ThreeTabs() {
   const t = useStrings(commonStrings);
   const palette = usePalette();
-  const paddingBottom = Math.max(BAR_PADDING, useSafeAreaInsets().bottom);
+  const paddingTop = useIsLowWindow() ? space.xs : BAR_PADDING;
+  const paddingBottom = Math.max(paddingTop, useSafeAreaInsets().bottom);
   return (
     <Tabs style={styles.fill}>
       <TabSlot style={styles.fill} />
       <TabList
         role="navigation"
-        style={[styles.bar, { paddingBottom, backgroundColor: palette.bar, borderColor: palette.barBorder }]}
+        style={[
+          styles.bar,
+          { paddingTop, paddingBottom, backgroundColor: palette.bar, borderColor: palette.barBorder },
+        ]}
       >
         {TABS.map(({ name, href, icon }) => (
           <TabTrigger key={name} name={name} href={href} asChild>
@@ -41,8 +46,7 @@ const styles = StyleSheet.create({
   fill: { flexGrow: 1, flexShrink: 1, flexBasis: 0 },
   bar: {
     justifyContent: "center",
-    gap: space.xxxl,
-    paddingTop: BAR_PADDING,
+    columnGap: "8%",
     borderTopWidth: StyleSheet.hairlineWidth,
   },
 });

@@ -26,7 +26,7 @@ export function BookmarkList() {
     return (
       <ScrollColumn>
         <Guidance icon="bookmark" title={t.none} detail={t.noneDetail}>
-          <Button kind="sand" label={t.browse} onPress={() => router.dismissTo("/read")} />
+          <Button label={t.browse} onPress={() => router.dismissTo("/read")} />
         </Guidance>
       </ScrollColumn>
     );

@@ -6,7 +6,7 @@ import { PlaceHeading } from "@/components/quran/PlaceHeading";
 import { RoundButton } from "@/components/RoundButton";
 import { SwipeRow } from "@/components/SwipeRow";
 import { Tappable } from "@/components/Tappable";
-import { GUTTER, space, TOUCH_TARGET } from "@/constants/layout";
+import { GUTTER, radius, space, TOUCH_TARGET } from "@/constants/layout";
 import { bookmarkStrings } from "@/constants/strings/bookmarks";
 import { openReader } from "@/hooks/reader/openReader";
 import { useBookmarking } from "@/hooks/reader/useBookmarking";
@@ -18,7 +18,7 @@ import { formatPlace } from "@/utils/quran/places";
 export function BookmarkRow(props: { bookmark: Bookmark; onEditNote: (bookmark: Bookmark) => void }) {
   const { bookmark, onEditNote } = props;
   const t = useStrings(bookmarkStrings);
-  const borderColor = usePalette().border;
+  const { border: borderColor, sand: backgroundColor } = usePalette();
   const { remove } = useBookmarking();
   const name = formatPlace(bookmark);
   return (
@@ -32,7 +32,11 @@ export function BookmarkRow(props: { bookmark: Bookmark; onEditNote: (bookmark: 
           <PlaceHeading place={bookmark} />
         </View>
         <Excerpt place={bookmark} />
-        {bookmark.note ? <Copy tone="second">{bookmark.note}</Copy> : null}
+        {bookmark.note ? (
+          <Copy tone="second" style={[styles.note, { backgroundColor }]}>
+            {bookmark.note}
+          </Copy>
+        ) : null}
       </Tappable>
       <View style={styles.actions}>
         <RoundButton
@@ -50,6 +54,12 @@ export function BookmarkRow(props: { bookmark: Bookmark; onEditNote: (bookmark: 
 const styles = StyleSheet.create({
   row: { marginHorizontal: GUTTER, paddingVertical: space.md, borderBottomWidth: StyleSheet.hairlineWidth },
   heading: { paddingRight: 2 * TOUCH_TARGET - space.md },
+  note: {
+    marginTop: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: radius.small,
+  },
   // Over the row and not in it, since a button may not hold another.
   actions: { position: "absolute", top: space.xs, right: space.xs, flexDirection: "row" },
 });

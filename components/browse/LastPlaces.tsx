@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
 import { Copy } from "@/components/Copy";
+import { Icon } from "@/components/Icon";
 import { Section } from "@/components/Section";
 import { Surface } from "@/components/Surface";
 import { radius, space } from "@/constants/layout";
@@ -27,8 +28,11 @@ export function LastPlaces() {
             onPress={() => openReader(place)}
             style={styles.place}
           >
-            <Copy kind="tag">{surahAt(place.surah).nameTranslit}</Copy>
-            <Copy kind="section">{formatPlace(place)}</Copy>
+            <View style={styles.wording}>
+              <Copy kind="tag">{surahAt(place.surah).nameTranslit}</Copy>
+              <Copy kind="section">{formatPlace(place)}</Copy>
+            </View>
+            {places.length < 3 && <Icon name="arrow-right" size={18} />}
           </Surface>
         ))}
       </View>
@@ -38,5 +42,12 @@ export function LastPlaces() {
 
 const styles = StyleSheet.create({
   places: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
-  place: { flexGrow: 1, gap: 0, padding: space.md, borderRadius: radius.control },
+  wording: { flexGrow: 1, flexShrink: 1 },
+  place: {
+    flexGrow: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    padding: space.md,
+    borderRadius: radius.control,
+  },
 });

@@ -1,9 +1,8 @@
 import { useRef, useState } from "react";
 
-import { Button } from "@/components/Button";
+import { HeaderButton } from "@/components/Button";
 import { WordLens } from "@/components/lens/WordLens";
 import { Page } from "@/components/Page";
-import { space } from "@/constants/layout";
 import { sessionStrings } from "@/constants/strings/session";
 import { useRepeatPreferences } from "@/hooks/guided/useRepeatPreferences";
 import { useRun, useSession, type SessionProps } from "@/hooks/session/useSession";
@@ -50,15 +49,7 @@ export function GuidedReading(props: SessionProps) {
       title={props.title ?? t.modes.guided}
       subtitle={nameOf(props.plan.source)}
       scroll={false}
-      action={
-        <Button
-          compact
-          kind="plain"
-          label={t.end}
-          onPress={() => runner.send({ type: "end" })}
-          style={{ paddingHorizontal: space.sm }}
-        />
-      }
+      action={<HeaderButton label={t.end} onPress={() => runner.send({ type: "end" })} />}
       dock={<GuidedDock runner={runner} last={span.last} onToggle={toggle} onStep={step} />}
     >
       {!isCovered && (

@@ -50,7 +50,7 @@ export function PlanStatus({ plan, onChange }: { plan: KhatamPlan; onChange: () 
           {t.portion}
         </Copy>
       </Ring>
-      <Copy kind="headline" centered role="heading" aria-level={2} testID="portion">
+      <Copy kind="section" centered role="heading" aria-level={2} testID="portion">
         {portion ? namePassage(portion) : t.portionRead}
       </Copy>
       <Section title={t.whole} note={plan.finishBy && !isPast ? t.spread : t.moves}>

@@ -39,7 +39,9 @@ export function AyahSheet({ place, onClose }: { place: AyahPlace; onClose: () =>
   }
 
   return (
-    <OverlayStack>
+    <OverlayStack
+      dialog={isNoting && bookmark && <NoteDialog bookmark={bookmark} onClose={() => setIsNoting(false)} />}
+    >
       <Sheet title={formatNamedPlace(place)} onClose={onClose}>
         <Section title={t.fromHere}>
           <RowGroup>
@@ -58,7 +60,6 @@ export function AyahSheet({ place, onClose }: { place: AyahPlace; onClose: () =>
           </RowGroup>
         </Section>
       </Sheet>
-      {isNoting && bookmark && <NoteDialog bookmark={bookmark} onClose={() => setIsNoting(false)} />}
     </OverlayStack>
   );
 }

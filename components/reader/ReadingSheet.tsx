@@ -38,8 +38,20 @@ export function ReadingSheet({ surah, onJump, onClose }: Props) {
     dismiss();
   }
 
+  const dialogs = {
+    ayah: <GoToAyahDialog surah={surah} onGo={jump} onCancel={dismiss} />,
+    unread: (
+      <Dialog
+        title={t.markUnreadQuestion(surahAt(surah).nameTranslit)}
+        message={t.markUnreadDetail}
+        confirm={{ label: t.markUnreadConfirm, onPress: markUnread }}
+        onCancel={dismiss}
+      />
+    ),
+  };
+
   return (
-    <OverlayStack>
+    <OverlayStack dialog={question && dialogs[question]}>
       <Sheet title={t.options} onClose={onClose}>
         <RowGroup>
           <ControlRow>
@@ -58,15 +70,6 @@ export function ReadingSheet({ surah, onJump, onClose }: Props) {
           />
         </RowGroup>
       </Sheet>
-      {question === "ayah" && <GoToAyahDialog surah={surah} onGo={jump} onCancel={dismiss} />}
-      {question === "unread" && (
-        <Dialog
-          title={t.markUnreadQuestion(surahAt(surah).nameTranslit)}
-          message={t.markUnreadDetail}
-          confirm={{ label: t.markUnreadConfirm, onPress: markUnread }}
-          onCancel={dismiss}
-        />
-      )}
     </OverlayStack>
   );
 }

@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { BarText } from "@/components/BarText";
 import { column, GUTTER, space } from "@/constants/layout";
 import { useIsLowWindow } from "@/hooks/useIsLowWindow";
 import { usePalette } from "@/hooks/usePalette";
@@ -14,8 +15,10 @@ export function Dock({ status, children }: PropsWithChildren<{ status?: ReactNod
   return (
     <View style={[styles.dock, { backgroundColor: bar, borderColor: barBorder, paddingBottom }]}>
       <View style={[styles.content, isLow && styles.sideBySide]}>
-        {status ? <View style={isLow ? styles.half : styles.above}>{status}</View> : null}
-        <View style={[styles.controls, isLow && styles.half]}>{children}</View>
+        <BarText>
+          {status ? <View style={isLow ? styles.half : styles.above}>{status}</View> : null}
+          <View style={[styles.controls, isLow && styles.half]}>{children}</View>
+        </BarText>
       </View>
     </View>
   );

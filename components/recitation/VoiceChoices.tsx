@@ -1,4 +1,4 @@
-import { Chips } from "@/components/Choices";
+import { Chips, Segments } from "@/components/Choices";
 import { Section } from "@/components/Section";
 import { recitationSpeeds } from "@/constants/guidedOptions";
 import { reciterIds, reciters } from "@/constants/reciters";
@@ -25,7 +25,7 @@ export function VoiceChoices() {
         <ReciterChips />
       </Section>
       <Section title={t.speed}>
-        <Chips label={t.speed} options={speeds} value={speed} onChange={setSpeed} />
+        <Segments label={t.speed} options={speeds} value={speed} onChange={setSpeed} />
       </Section>
     </>
   );

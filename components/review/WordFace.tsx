@@ -22,10 +22,11 @@ export function WordFace({ wordText }: { wordText: string }) {
   const { tashkeel, levels } = useStrings(sessionStrings);
   const [level, setLevel] = usePreference("reviewTashkeel");
   const [showsMarks, setShowsMarks] = useState(false);
-  const largest = useIsLowWindow() ? LARGEST_WORD.low : LARGEST_WORD.upright;
+  const isLow = useIsLowWindow();
+  const largest = isLow ? LARGEST_WORD.low : LARGEST_WORD.upright;
   const size = Math.min(largest, loneWordSize(useWindowDimensions().width - 4 * GUTTER));
   return (
-    <Surface style={styles.face}>
+    <Surface style={[styles.face, isLow && styles.sideBySide]}>
       <View style={styles.word}>
         <LoneWord word={wordText} level={showsMarks ? 1 : level} size={size} testID="review-word" />
         {level > 1 && (
@@ -38,21 +39,26 @@ export function WordFace({ wordText }: { wordText: string }) {
           />
         )}
       </View>
-      <Copy kind="caption" tone="quiet" centered>
-        {tashkeel} · {levels[level].name}
-      </Copy>
-      <TashkeelSegments
-        value={level}
-        onChange={(next) => {
-          setLevel(next);
-          setShowsMarks(false);
-        }}
-      />
+      <View style={[styles.levels, isLow && styles.side]}>
+        <Copy kind="caption" tone="quiet" centered>
+          {tashkeel} · {levels[level].name}
+        </Copy>
+        <TashkeelSegments
+          value={level}
+          onChange={(next) => {
+            setLevel(next);
+            setShowsMarks(false);
+          }}
+        />
+      </View>
     </Surface>
   );
 }
 
 const styles = StyleSheet.create({
   face: { flexGrow: 1, paddingTop: 0 },
+  sideBySide: { flexDirection: "row", alignItems: "center", paddingBottom: 0 },
+  levels: { gap: space.sm },
+  side: { width: 220, paddingVertical: space.sm },
   word: { flexGrow: 1, justifyContent: "center" },
 });

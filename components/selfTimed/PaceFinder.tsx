@@ -1,6 +1,6 @@
 import { useState } from "react";
 
-import { Button } from "@/components/Button";
+import { Button, HeaderButton } from "@/components/Button";
 import { Guidance } from "@/components/Guidance";
 import { Notice } from "@/components/Notice";
 import { Page } from "@/components/Page";
@@ -46,14 +46,13 @@ export function PaceFinder({ stepLabel, onDone }: Props) {
     return <PaceSuggestion rate={stage.rate} subtitle={stepLabel} onBack={startOver} onDone={onDone} />;
   }
 
-  const footer = (
-    <>
-      {stepLabel && <Button compact kind="plain" label={t.skip} onPress={onDone} />}
-      <Button label={t.begin} onPress={() => setStage({ name: "reading" })} />
-    </>
-  );
   return (
-    <Page title={t.findPace} subtitle={stepLabel} footer={footer}>
+    <Page
+      title={t.findPace}
+      subtitle={stepLabel}
+      action={stepLabel && <HeaderButton label={t.skip} onPress={onDone} />}
+      footer={<Button label={t.begin} onPress={() => setStage({ name: "reading" })} />}
+    >
       {stage.doubt && <Notice text={t.doubts[stage.doubt]} />}
       <Guidance icon="clock" title={t.paceHeadline} detail={t.paceDetail} />
     </Page>

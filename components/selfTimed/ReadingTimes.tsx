@@ -35,6 +35,6 @@ export function ReadingTimes({ times, words }: { times: readonly number[]; words
 }
 
 const styles = StyleSheet.create({
-  times: { flexDirection: "row", flexWrap: "wrap", paddingHorizontal: space.lg },
+  times: { flexDirection: "row", flexWrap: "wrap", rowGap: space.xl, paddingHorizontal: space.lg },
   time: { flexGrow: 1, minWidth: 76, gap: space.sm },
 });

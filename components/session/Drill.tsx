@@ -17,7 +17,7 @@ import { DrillControls } from "./DrillControls";
 import { DrillWord } from "./DrillWord";
 import { SessionClock } from "./SessionClock";
 
-const SIDE_WIDTH = 270;
+const SIDE_WIDTH = 320;
 /** The word's stage is never wider than this share of the window's height, or it would not fit. */
 const WIDTH_PER_HEIGHT = { beside: 1, stacked: 0.58 };
 
@@ -34,7 +34,7 @@ function DrillPlace({ runner }: { runner: SessionRunner }) {
 export function Drill(props: SessionProps) {
   const t = useStrings(sessionStrings);
   const runner = useSession(props);
-  const { width, height } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const { left, right } = useSafeAreaInsets();
   const isLow = useIsLowWindow();
   const room = Math.min(width - left - right, COLUMN_WIDTH) - (isLow ? SIDE_WIDTH : 0);
@@ -61,7 +61,7 @@ export function Drill(props: SessionProps) {
             <DrillWord runner={runner} size={size} />
           </Pressable>
         </View>
-        <View style={isLow ? styles.side : styles.below}>
+        <View style={isLow ? styles.side : [styles.below, fontScale > 1 && styles.roomy]}>
           <DrillControls runner={runner} onToggle={toggle} onStep={step} />
         </View>
       </View>
@@ -86,4 +86,6 @@ const styles = StyleSheet.create({
   },
   side: { width: SIDE_WIDTH },
   below: { height: "32%", minHeight: 220 },
+  // Larger text puts each of the controls on its own row.
+  roomy: { minHeight: 256 },
 });

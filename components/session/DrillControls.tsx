@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
+import { BarText } from "@/components/BarText";
 import { Button } from "@/components/Button";
 import { Copy } from "@/components/Copy";
 import { WordLens } from "@/components/lens/WordLens";
@@ -44,46 +45,48 @@ export function DrillControls({ runner, onToggle, onStep }: Props) {
 
   return (
     <>
-      <ScrollView contentContainerStyle={styles.controls} alwaysBounceVertical={false}>
-        {paused ? (
-          <View style={styles.choices}>
-            <Button kind="sand" icon="zoom-in" label={lensTitle} onPress={() => setSheet("lens")} />
-            <View style={styles.quiet}>
-              <Button
-                compact
-                kind="plain"
-                icon="sliders"
-                label={t.adjust}
-                onPress={() => setSheet("adjust")}
-                style={styles.share}
-              />
-              <Button
-                compact
-                kind="plain"
-                icon="stop-circle"
-                label={t.end}
-                onPress={() => runner.send({ type: "end" })}
-                style={styles.share}
-              />
+      <BarText>
+        <ScrollView contentContainerStyle={styles.controls} alwaysBounceVertical={false}>
+          {paused ? (
+            <View style={styles.choices}>
+              <Button kind="sand" icon="zoom-in" label={lensTitle} onPress={() => setSheet("lens")} />
+              <View style={styles.quiet}>
+                <Button
+                  compact
+                  kind="plain"
+                  icon="sliders"
+                  label={t.adjust}
+                  onPress={() => setSheet("adjust")}
+                  style={styles.share}
+                />
+                <Button
+                  compact
+                  kind="plain"
+                  icon="stop-circle"
+                  label={t.end}
+                  onPress={() => runner.send({ type: "end" })}
+                  style={styles.share}
+                />
+              </View>
             </View>
+          ) : (
+            <Copy kind="detail" tone="quiet" centered>
+              {t.tapToPause}
+            </Copy>
+          )}
+          <View style={styles.transport}>
+            {stepButton(-1)}
+            <RoundButton
+              kind={paused ? "ink" : "sand"}
+              size={60}
+              icon={paused ? "play" : "pause"}
+              label={paused ? t.resume : t.pause}
+              onPress={onToggle}
+            />
+            {stepButton(1)}
           </View>
-        ) : (
-          <Copy kind="detail" tone="quiet" centered>
-            {t.tapToPause}
-          </Copy>
-        )}
-        <View style={styles.transport}>
-          {stepButton(-1)}
-          <RoundButton
-            kind={paused ? "ink" : "sand"}
-            size={60}
-            icon={paused ? "play" : "pause"}
-            label={paused ? t.resume : t.pause}
-            onPress={onToggle}
-          />
-          {stepButton(1)}
-        </View>
-      </ScrollView>
+        </ScrollView>
+      </BarText>
       {paused && sheet === "lens" && <WordLens place={paused.place} onClose={closeSheet} />}
       {sheet === "adjust" && (
         <Sheet title={t.adjust} onClose={closeSheet}>

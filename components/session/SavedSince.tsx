@@ -36,5 +36,5 @@ export function SavedSince({ startAt }: { startAt: string }) {
 
 const styles = StyleSheet.create({
   words: { flexDirection: "row-reverse", flexWrap: "wrap", gap: space.sm },
-  word: { paddingVertical: 0, paddingHorizontal: space.md },
+  word: { minWidth: 72, paddingVertical: 0, paddingHorizontal: space.md },
 });

@@ -1,0 +1,8 @@
+import { createContext, type PropsWithChildren } from "react";
+
+export const LargestTextScale = createContext(2);
+
+/** Limits how far the text of a bar grows: a bar does not scroll, and would leave no room for the Quran. */
+export function BarText({ children }: PropsWithChildren) {
+  return <LargestTextScale value={1.4}>{children}</LargestTextScale>;
+}
