@@ -9,5 +9,5 @@ export default function ReaderRoute() {
   const { surah, ayah } = useLocalSearchParams<{ surah: string; ayah?: string }>();
   const opening = parseReaderLink(surah, ayah);
   if (isLinkProblem(opening)) return <LinkDeadEnd problem={opening} />;
-  return <Reader key={opening.surah} opening={opening} isGlance={!ayah} />;
+  return <Reader key={opening.surah} opening={opening} isAyahNamed={Boolean(ayah)} />;
 }

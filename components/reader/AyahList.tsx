@@ -1,22 +1,21 @@
 import { FlashList } from "@shopify/flash-list";
 import { useEffect, useState } from "react";
-import { Platform } from "react-native";
+import { Platform, View } from "react-native";
 
+import { BasmalaHeading } from "@/components/quran/BasmalaHeading";
+import { space } from "@/constants/layout";
 import { useKeeperUpdates } from "@/hooks/reader/useKeeperUpdates";
 import type { ListKeeper } from "@/hooks/reader/usePlaceKeeper";
 import { useIsCovered } from "@/hooks/useIsCovered";
-import type { AyahPlace } from "@/types/quran";
 import { ayahsIn, formatPlace } from "@/utils/quran/places";
 import { surahSpan } from "@/utils/quran/surahs";
 
 import { ReaderAyah, type AyahHandlers } from "./ReaderAyah";
 import { SurahEnd } from "./SurahEnd";
-import { SurahTop } from "./SurahTop";
 
 interface Props extends AyahHandlers {
   surah: number;
   keeper: ListKeeper;
-  earlier?: AyahPlace;
   /** The ayah being recited. */
   sounding?: number;
 }
@@ -24,7 +23,7 @@ interface Props extends AyahHandlers {
 const DRAW_AHEAD = 400;
 const FIRST_PAINT_MS = 120;
 
-function KeptList({ surah, keeper, earlier, sounding, onWordPress, onPlay, onMore }: Props) {
+function KeptList({ surah, keeper, sounding, onWordPress, onPlay, onMore }: Props) {
   const [firstIndex] = useState(() => keeper.currentAyah() - 1);
   // Rows off the screen wait until those on it are painted.
   const [drawDistance, setDrawDistance] = useState(0);
@@ -33,7 +32,7 @@ function KeptList({ surah, keeper, earlier, sounding, onWordPress, onPlay, onMor
     return () => clearTimeout(timer);
   }, []);
   useKeeperUpdates(keeper);
-  const { attach, laidOut, scrolled, release, jumpTo } = keeper;
+  const { attach, laidOut, scrolled, release } = keeper;
 
   return (
     <FlashList
@@ -51,7 +50,11 @@ function KeptList({ surah, keeper, earlier, sounding, onWordPress, onPlay, onMor
       ListFooterComponent={<SurahEnd surah={surah} />}
       renderItem={({ item }) => (
         <>
-          {item.ayah === 1 && <SurahTop surah={surah} earlier={earlier} onJump={jumpTo} />}
+          {item.ayah === 1 && (
+            <View style={{ paddingTop: space.sm }}>
+              <BasmalaHeading surah={surah} />
+            </View>
+          )}
           <ReaderAyah
             place={item}
             active={item.ayah === sounding}

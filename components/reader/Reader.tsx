@@ -1,5 +1,6 @@
 import { useEffect, useState } from "react";
 
+import { Button } from "@/components/Button";
 import { WordLens } from "@/components/lens/WordLens";
 import { Page } from "@/components/Page";
 import { TextGate } from "@/components/quran/TextGate";
@@ -13,6 +14,7 @@ import { useSurahSummary } from "@/hooks/reader/useSurahSummary";
 import { useRecitation } from "@/hooks/recitation/useRecitation";
 import { useStrings } from "@/hooks/useStrings";
 import type { AyahPlace, WordPlace } from "@/types/quran";
+import { formatPlace } from "@/utils/quran/places";
 import { surahAt, surahSpan } from "@/utils/quran/surahs";
 
 import { AyahList } from "./AyahList";
@@ -21,15 +23,15 @@ import { ReadingSheet } from "./ReadingSheet";
 
 interface Props {
   opening: AyahPlace;
-  /** The link named the surah and no ayah. */
-  isGlance: boolean;
+  /** The link named an ayah, and not only the surah. */
+  isAyahNamed: boolean;
 }
 
-export function Reader({ opening, isGlance }: Props) {
+export function Reader({ opening, isAyahNamed }: Props) {
   const { surah } = opening;
   const t = useStrings(readerStrings);
-  const earlier = useEarlierPlace(opening, isGlance);
   const keeper = usePlaceKeeper(opening);
+  const earlier = useEarlierPlace(keeper, opening, isAyahNamed);
   useLinkInStep(keeper, opening.ayah);
   const recitation = useRecitation();
   const [lensPlace, setLensPlace] = useState<WordPlace | null>(null);
@@ -42,11 +44,22 @@ export function Reader({ opening, isGlance }: Props) {
     if (sounding) keeper.follow(sounding);
   }, [keeper, sounding]);
 
+  const wayBack = earlier && (
+    <Button
+      compact
+      kind="sand"
+      icon="corner-up-left"
+      label={t.continueFrom(formatPlace(earlier))}
+      onPress={() => keeper.jumpTo(earlier.ayah)}
+    />
+  );
+
   return (
     <Page
       title={surahAt(surah).nameTranslit}
       subtitle={useSurahSummary(surah)}
       action={<RoundButton icon="sliders" label={t.options} onPress={() => setIsAdjusting(true)} />}
+      footer={wayBack}
       dock={recitation.place && <RecitationDock recitation={recitation} />}
       scroll={false}
     >
@@ -54,7 +67,6 @@ export function Reader({ opening, isGlance }: Props) {
         <AyahList
           surah={surah}
           keeper={keeper}
-          earlier={earlier}
           sounding={sounding}
           onWordPress={setLensPlace}
           onPlay={(place) => play(place, surahSpan(surah).last)}

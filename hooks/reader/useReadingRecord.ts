@@ -9,11 +9,12 @@ import { formatSource } from "@/utils/session/sourceText";
 export function useReadingRecord(surah: number) {
   const dispatch = useAppDispatch();
   const { clock } = useServices();
+  const source = formatSource({ type: "surah", surah });
+  const keepAs = (mode: "reader" | "glance") => (ayah: number) =>
+    void dispatch(positionStored({ mode, surah, ayah, wordIndex: 0, source }, clock.now()));
   return {
-    keepPlace(ayah: number) {
-      const source = formatSource({ type: "surah", surah });
-      dispatch(positionStored({ mode: "reader", surah, ayah, wordIndex: 0, source }, clock.now()));
-    },
+    keepPlace: keepAs("reader"),
+    keepGlance: keepAs("glance"),
     markRead(first: number, last: number) {
       const ayahs = ayahsIn({ first: { surah, ayah: first }, last: { surah, ayah: last } });
       dispatch(ayahsMarkedRead(ayahs, clock.now()));
