@@ -6,14 +6,11 @@ import { newRowId, plainRows } from "@/store/rows";
 import type { SavedWord } from "@/types/learner";
 import type { AyahPlace, WordPlace } from "@/types/quran";
 import { toInstant } from "@/utils/localDate";
-import { sameAyah, toAyahIndex } from "@/utils/quran/places";
+import { sameWord, toAyahIndex } from "@/utils/quran/places";
 import { firstSchedule } from "@/utils/schedule";
 
-const isAt = (word: SavedWord, place: WordPlace) =>
-  sameAyah(word, place) && word.wordIndex === place.wordIndex;
-
 const withWord = (words: SavedWord[], added: SavedWord) =>
-  words.length >= MAX_SAVED_WORDS || words.some((word) => isAt(word, added)) ? words : [...words, added];
+  words.length >= MAX_SAVED_WORDS || words.some((word) => sameWord(word, added)) ? words : [...words, added];
 
 const replacing = (words: SavedWord[], changed: SavedWord) =>
   words.map((word) => (word.id === changed.id ? changed : word));
@@ -37,7 +34,7 @@ export const savedWordsSlice = createSlice({
       reducer: (words, { payload }: PayloadAction<SavedWord>) => withWord(plainRows(words), payload),
     },
     wordRemoved: (words, { payload }: PayloadAction<WordPlace>) =>
-      plainRows(words).filter((word) => !isAt(word, payload)),
+      plainRows(words).filter((word) => !sameWord(word, payload)),
     wordPutBack: (words, { payload }: PayloadAction<SavedWord>) => withWord(plainRows(words), payload),
   },
   extraReducers: (builder) =>
@@ -46,7 +43,7 @@ export const savedWordsSlice = createSlice({
       .addCase(ratingUndone, (words, { payload }) => replacing(plainRows(words), payload.before)),
   selectors: {
     selectSavedWords: (words) => words,
-    selectSavedWordAt: (words, place: WordPlace) => words.find((word) => isAt(word, place)),
+    selectSavedWordAt: (words, place: WordPlace) => words.find((word) => sameWord(word, place)),
     selectSavedWordsFull: (words) => words.length >= MAX_SAVED_WORDS,
   },
 });

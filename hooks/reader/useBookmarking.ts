@@ -1,3 +1,5 @@
+import { useRef } from "react";
+
 import { MAX_BOOKMARKS } from "@/constants/limits";
 import { bookmarkStrings } from "@/constants/strings/bookmarks";
 import { useServices } from "@/contexts/ServicesContext";
@@ -15,7 +17,7 @@ import {
 } from "@/store/bookmarks";
 import type { Bookmark } from "@/types/learner";
 import type { AyahPlace } from "@/types/quran";
-import { formatPlace } from "@/utils/quran/places";
+import { formatPlace, sameAyah } from "@/utils/quran/places";
 
 /** Adds and removes bookmarks, and tells the learner what happened. */
 export function useBookmarking() {
@@ -24,15 +26,21 @@ export function useBookmarking() {
   const toast = useToast();
   const store = useAppStore();
   const { clock } = useServices();
+  // Added again, as by a double tap, it keeps its note.
+  const lastRemoved = useRef<Bookmark>(undefined);
 
   function add(place: AyahPlace) {
     if (selectBookmarksFull(store.getState())) return toast.show(t.full(format.number(MAX_BOOKMARKS)));
-    store.dispatch(bookmarkAdded(place, clock.now()));
+    const removed = lastRemoved.current;
+    store.dispatch(
+      removed && sameAyah(removed, place) ? bookmarkPutBack(removed) : bookmarkAdded(place, clock.now()),
+    );
     haptics.confirm();
     toast.show(t.added(formatPlace(place)));
   }
 
   function remove(bookmark: Bookmark) {
+    lastRemoved.current = bookmark;
     store.dispatch(bookmarkRemoved(bookmark));
     haptics.select();
     toast.showUndo(t.removed, () => store.dispatch(bookmarkPutBack(bookmark)));

@@ -1,4 +1,4 @@
-import type { AyahPlace, AyahSpan } from "@/types/quran";
+import type { AyahPlace, AyahSpan, WordPlace } from "@/types/quran";
 import { isWholeBetween, partAt, startOffsets } from "./offsets";
 import { isSurahNumber, surahAt, SURAHS } from "./surahs";
 
@@ -29,6 +29,8 @@ export const nextAyah = (place: AyahPlace) => stepAyah(place, 1);
 export const previousAyah = (place: AyahPlace) => stepAyah(place, -1);
 
 export const sameAyah = (a: AyahPlace, b: AyahPlace) => a.surah === b.surah && a.ayah === b.ayah;
+
+export const sameWord = (a: WordPlace, b: WordPlace) => sameAyah(a, b) && a.wordIndex === b.wordIndex;
 
 export const ayahCountIn = ({ first, last }: AyahSpan) => toAyahIndex(last) - toAyahIndex(first) + 1;
 
