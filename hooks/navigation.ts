@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 
-export const goHome = () => router.dismissTo("/");
+/** From another tab there is nothing to dismiss. */
+export const goHome = () => (router.canDismiss() ? router.dismissTo("/") : router.replace("/"));
 
 export const goBack = () => (router.canGoBack() ? router.back() : goHome());

@@ -32,6 +32,8 @@ export function BackupNotice({ step }: { step: BackupStep }) {
       );
     case "failed":
       return <Notice kind="error" text={t.failed[step.task]} />;
+    case "textMissing":
+      return <Notice kind="error" text={t.textMissing} />;
     case "refused":
       return <Notice kind="error" title={t.refused.title} text={explain(step.refusal)} />;
     default:

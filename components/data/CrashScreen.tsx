@@ -1,4 +1,4 @@
-import { type ErrorBoundaryProps, router } from "expo-router";
+import type { ErrorBoundaryProps } from "expo-router";
 
 import { Button } from "@/components/Button";
 import { commonStrings } from "@/constants/strings/common";
@@ -13,9 +13,7 @@ export function CrashScreen({ retry }: ErrorBoundaryProps) {
   const common = useStrings(commonStrings);
 
   function leave() {
-    // From another tab there is nothing to dismiss.
-    if (router.canDismiss()) goHome();
-    else router.replace("/");
+    goHome();
     // The screen may be Home itself, or a tab, which stays mounted.
     void retry();
   }

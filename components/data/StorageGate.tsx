@@ -1,4 +1,5 @@
-import type { PropsWithChildren } from "react";
+import { type PropsWithChildren, useState } from "react";
+import { StyleSheet, View } from "react-native";
 import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Button } from "@/components/Button";
@@ -12,6 +13,7 @@ import { useStrings } from "@/hooks/useStrings";
 import type { BlockingFault } from "@/store/persistence/status";
 import { DamagePrompt } from "./DamagePrompt";
 import { FaultPage } from "./FaultPage";
+import { RewritingVeil } from "./RewritingVeil";
 import { UnsavedBanner } from "./UnsavedBanner";
 
 const FAULTS: Record<BlockingFault, { icon: IconName; canRetry: boolean }> = {
@@ -26,9 +28,14 @@ function Blocked({ fault }: { fault: BlockingFault }) {
   const t = useStrings(storageStrings);
   const common = useStrings(commonStrings);
   const { open } = useLearnerData();
+  const [hasRetried, setHasRetried] = useState(false);
+  const retry = () => open().then(() => setHasRetried(true));
   return (
-    <FaultPage icon={FAULTS[fault].icon} {...t.faults[fault]}>
-      {FAULTS[fault].canRetry && <Button label={common.tryAgain} onPress={open} />}
+    <FaultPage
+      icon={FAULTS[fault].icon}
+      {...(hasRetried && fault === "unreadable" ? t.stillUnreadable : t.faults[fault])}
+    >
+      {FAULTS[fault].canRetry && <Button label={common.tryAgain} onPress={retry} />}
     </FaultPage>
   );
 }
@@ -41,7 +48,7 @@ function SnapshotTaker() {
 
 /** Lets the app be drawn only on data that was really read, and shows whatever is wrong with storage. */
 export function StorageGate({ children }: PropsWithChildren) {
-  const { phase, unsaved, damage } = useStorageStatus();
+  const { phase, unsaved, isRewriting, damage } = useStorageStatus();
   const insets = useSafeAreaInsets();
   if (phase === "loading") return null;
   if (phase !== "ready") return <Blocked fault={phase} />;
@@ -50,10 +57,15 @@ export function StorageGate({ children }: PropsWithChildren) {
       {unsaved && <UnsavedBanner />}
       {/* Under the banner, screens are already clear of the status bar. */}
       <SafeAreaInsetsContext value={unsaved ? { ...insets, top: 0 } : insets}>
-        {children}
+        <View aria-hidden={isRewriting} collapsable={false} style={styles.app}>
+          {children}
+        </View>
       </SafeAreaInsetsContext>
+      {isRewriting && <RewritingVeil />}
       {damage && <DamagePrompt {...damage} />}
       <SnapshotTaker />
     </>
   );
 }
+
+const styles = StyleSheet.create({ app: { flex: 1 } });

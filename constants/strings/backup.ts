@@ -60,6 +60,8 @@ const en = {
     switch: "That could not be done, so your data is as it was. Free some storage space, then try again.",
     delete: "The data kept aside could not all be deleted. The data in use is not affected.",
   },
+  textMissing:
+    "Nothing was restored: saved words are checked against the Quran’s text, which did not load. Check your connection, then try again.",
   refused: {
     title: "Nothing was changed",
     oversized: `This file is too large: a backup is at most ${MAX_BACKUP_MEGABYTES} MB.`,
@@ -138,6 +140,8 @@ const fr: typeof en = {
     delete:
       "Les données mises de côté n’ont pas toutes pu être supprimées. Vos données actuelles sont intactes.",
   },
+  textMissing:
+    "Rien n’a été restauré\u00a0: les mots enregistrés sont vérifiés d’après le texte du Coran, qui n’a pas pu être chargé. Vérifiez votre connexion, puis réessayez.",
   refused: {
     title: "Rien n’a été modifié",
     oversized: `Ce fichier est trop volumineux\u00a0: une sauvegarde ne dépasse pas ${MAX_BACKUP_MEGABYTES}\u00a0Mo.`,

@@ -21,7 +21,7 @@ const en = {
     },
     unreadable: {
       title: "Your data could not be read",
-      detail: "Nothing has been changed or deleted. Try again, and if this goes on, restart your device.",
+      detail: "Nothing has been changed or deleted. Try again.",
     },
     newer: {
       title: "Update Mahir to continue",
@@ -38,6 +38,12 @@ const en = {
       detail: "Some of your data could not be deleted yet. Try again to finish the reset.",
     },
   },
+  stillUnreadable: {
+    title: "Your data still cannot be read",
+    detail:
+      "Mahir has left it as it was. Free some storage space, restart your device, then open Mahir again.\n\nAs a last resort, reinstall Mahir (in a browser, clear this site’s data) and restore a backup file from Settings. That deletes the data here, so anything not in a backup is lost.",
+  },
+  rewriting: "Putting your data in place. Keep Mahir open.",
   unsaved: {
     title: "Latest changes not saved",
     text: "Storage may be full. Free some space and keep Mahir open: it will keep trying.",
@@ -83,7 +89,7 @@ const fr: typeof en = {
     },
     unreadable: {
       title: "Vos données n’ont pas pu être lues",
-      detail: "Rien n’a été modifié ni supprimé. Réessayez et, si cela continue, redémarrez votre appareil.",
+      detail: "Rien n’a été modifié ni supprimé. Réessayez.",
     },
     newer: {
       title: "Mettez Mahir à jour pour continuer",
@@ -100,6 +106,12 @@ const fr: typeof en = {
       detail: "Certaines données n’ont pas encore pu être supprimées. Réessayez pour terminer.",
     },
   },
+  stillUnreadable: {
+    title: "Vos données restent illisibles",
+    detail:
+      "Mahir n’y a pas touché. Libérez de l’espace de stockage, redémarrez votre appareil, puis rouvrez Mahir.\n\nEn dernier recours, réinstallez Mahir (dans un navigateur, effacez les données de ce site) et restaurez une sauvegarde dans les Réglages. Cela efface les données de Mahir\u00a0: tout ce qui n’est pas dans une sauvegarde sera perdu.",
+  },
+  rewriting: "Mise en place de vos données. Gardez Mahir ouvert.",
   unsaved: {
     title: "Modifications non enregistrées",
     text: "Le stockage est peut-être plein. Libérez de l’espace sans fermer Mahir\u00a0: il continue d’essayer.",

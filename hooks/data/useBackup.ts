@@ -1,7 +1,10 @@
-import { useRef, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 
+import { backupStrings } from "@/constants/strings/backup";
 import { useLearnerData } from "@/contexts/LearnerDataProvider";
 import { useServices } from "@/contexts/ServicesContext";
+import { useStrings } from "@/hooks/useStrings";
+import { useToast } from "@/hooks/useToast";
 import { backupSaved } from "@/store/lastBackup";
 import {
   type Backup,
@@ -16,7 +19,7 @@ type BackupTask = "save" | "read" | "restore" | "switch" | "delete";
 
 /** Where the learner stands in saving or restoring. */
 export type BackupStep =
-  | { at: "rest" }
+  | { at: "rest" | "textMissing" }
   | { at: "working" | "failed"; task: BackupTask }
   | { at: "done"; task: Exclude<BackupTask, "read"> }
   | { at: "refused"; refusal: Refusal }
@@ -24,17 +27,32 @@ export type BackupStep =
   | { at: "confirmSwitch" | "confirmDelete" };
 
 export function useBackup() {
+  const t = useStrings(backupStrings);
+  const toast = useToast();
   const data = useLearnerData();
   const { storage, clock, quranText } = useServices();
   const [step, setStep] = useState<BackupStep>({ at: "rest" });
   // A double tap lands before the next render, and a second restore would overwrite the kept data.
   const isWorking = useRef(false);
+  // A browser's Back, or a link, can close Settings while the work goes on.
+  const isShown = useRef(true);
+  useEffect(() => {
+    isShown.current = true;
+    return () => void (isShown.current = false);
+  }, []);
+
+  function report(outcome: BackupStep) {
+    if (isShown.current) setStep(outcome);
+    else if (outcome.at === "done") toast.show(t.done[outcome.task]);
+    else if (outcome.at === "failed") toast.show(t.failed[outcome.task]);
+    else if (outcome.at === "textMissing") toast.show(t.textMissing);
+  }
 
   async function run(task: BackupTask, work: () => Promise<BackupStep>) {
     if (isWorking.current) return;
     isWorking.current = true;
     setStep({ at: "working", task });
-    setStep(await work().catch((): BackupStep => ({ at: "failed", task })));
+    report(await work().catch((): BackupStep => ({ at: "failed", task })));
     isWorking.current = false;
   }
 
@@ -55,9 +73,11 @@ export function useBackup() {
     return "cause" in read ? { at: "refused", refusal: read } : { at: "confirmRestore", backup: read };
   }
 
-  async function restoreFrom({ tables }: Backup) {
+  async function restoreFrom({ tables }: Backup): Promise<BackupStep> {
     const text = await quranText.load();
-    await data.restore(text ? withTrueWords(tables, text) : tables);
+    if (!text) return { at: "textMissing" };
+    await data.restore(withTrueWords(tables, text));
+    return { at: "done", task: "restore" };
   }
 
   return {
@@ -66,7 +86,7 @@ export function useBackup() {
     cancel: () => setStep({ at: "rest" }),
     save: () => runToEnd("save", handOverBackup),
     chooseFile: () => run("read", readChosenFile),
-    restore: (backup: Backup) => runToEnd("restore", () => restoreFrom(backup)),
+    restore: (backup: Backup) => run("restore", () => restoreFrom(backup)),
     switchToKept: () => runToEnd("switch", data.switchToKept),
     deleteKept: () => runToEnd("delete", data.deleteKept),
   };
