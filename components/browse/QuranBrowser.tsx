@@ -3,8 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { GUTTER, space } from "@/constants/layout";
 import { browseStrings } from "@/constants/strings/browse";
-import { useSearch } from "@/hooks/browse/useSearch";
-import { openFinding } from "@/hooks/reader/openReader";
+import { useOpenFirst } from "@/hooks/browse/useOpenFirst";
 import { useStrings } from "@/hooks/useStrings";
 
 import { Contents } from "./Contents";
@@ -17,12 +16,7 @@ export function QuranBrowser() {
   const [typed, setTyped] = useState("");
   // The key shows in the field first, and the search follows.
   const query = useDeferredValue(typed).trim();
-  const search = useSearch();
-
-  function openFirst() {
-    const [first] = search(typed).found;
-    if (first) openFinding(first);
-  }
+  const openFirst = useOpenFirst(typed);
 
   return (
     <>
