@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Chips, Segments } from "@/components/Choices";
+import { Segments } from "@/components/Choices";
 import { MeaningSettings } from "@/components/quran/MeaningSettings";
 import { OfflineDownloads } from "@/components/recitation/OfflineDownloads";
 import { VoiceChoices } from "@/components/recitation/VoiceChoices";
@@ -10,7 +10,7 @@ import { ScrollColumn } from "@/components/ScrollColumn";
 import { Section } from "@/components/Section";
 import { RunFields } from "@/components/session/RunFields";
 import { Sheet } from "@/components/Sheet";
-import { ayahRepeatChoices, highlightTimings } from "@/constants/guidedOptions";
+import { highlightTimings } from "@/constants/guidedOptions";
 import { GUTTER, space } from "@/constants/layout";
 import { guidedStrings } from "@/constants/strings/guided";
 import { setupStrings } from "@/constants/strings/setup";
@@ -21,19 +21,7 @@ import { usePreference } from "@/hooks/useStore";
 import { useStrings } from "@/hooks/useStrings";
 import type { SessionRunner } from "@/services/sessionRunner";
 
-function RepeatChoice() {
-  const t = useStrings(guidedStrings);
-  const [repeats, setRepeats] = usePreference("ayahRepeats");
-  const options = ayahRepeatChoices.map((value) => ({
-    value,
-    label: value === "untilTimeUp" ? t.untilTimeUp : t.times(value),
-  }));
-  return (
-    <Section title={t.repeats}>
-      <Chips label={t.repeats} options={options} value={repeats} onChange={setRepeats} />
-    </Section>
-  );
-}
+import { RepeatChoice } from "./RepeatChoice";
 
 function TimingChoice() {
   const t = useStrings(guidedStrings);

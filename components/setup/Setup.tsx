@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { BelowFold } from "@/components/BelowFold";
 import { Button } from "@/components/Button";
+import { RepeatChoice } from "@/components/guided/RepeatChoice";
 import { Page } from "@/components/Page";
 import { MeaningSettings } from "@/components/quran/MeaningSettings";
 import { RowGroup, ToggleRow } from "@/components/Rows";
@@ -11,6 +12,7 @@ import { Section } from "@/components/Section";
 import { space } from "@/constants/layout";
 import { sessionStrings } from "@/constants/strings/session";
 import { setupStrings } from "@/constants/strings/setup";
+import { useRepeatCount } from "@/hooks/guided/useRepeatPreferences";
 import { useAppSelector, useAppStore, usePreference } from "@/hooks/useStore";
 import { useStrings } from "@/hooks/useStrings";
 import { selectPosition } from "@/store/positions";
@@ -32,6 +34,7 @@ export function Setup({ mode, linked }: { mode: PracticeMode; linked?: SourceCho
   const store = useAppStore();
   const position = useAppSelector((state) => selectPosition(state, mode));
   const [listens, setListens] = usePreference("listenAlong");
+  const repeats = useRepeatCount();
   const [chosen, setChosen] = useState(linked);
   const [warmsUp, setWarmsUp] = useState(false);
 
@@ -57,6 +60,7 @@ export function Setup({ mode, linked }: { mode: PracticeMode; linked?: SourceCho
           choice={choice}
           resumes={!chosen && position !== undefined}
           listens={mode === "guided" && listens}
+          repeats={mode === "guided" ? repeats : 1}
         />
         <SourceChooser mode={mode} onPick={(picked) => setChosen({ source: picked })} />
         {chosen && position && (
@@ -82,6 +86,7 @@ export function Setup({ mode, linked }: { mode: PracticeMode; linked?: SourceCho
         </PracticeDefaults>
       </Section>
       <BelowFold>
+        {mode === "guided" && <RepeatChoice />}
         <Section title={mode === "guided" ? t.underAyah : t.inLens}>
           <MeaningSettings />
         </Section>

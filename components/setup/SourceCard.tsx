@@ -22,10 +22,12 @@ interface Props {
   resumes: boolean;
   /** The recitation will lead, so the pace cannot tell how long it takes. */
   listens: boolean;
+  /** How many times each ayah is read. Infinity stays on the first. */
+  repeats: number;
 }
 
 /** The chosen source, with how many words it has and how long they take. */
-export function SourceCard({ choice: { source, from }, resumes, listens }: Props) {
+export function SourceCard({ choice: { source, from }, resumes, listens, repeats }: Props) {
   const t = useStrings(setupStrings);
   const format = useFormat();
   const nameOf = useSourceName();
@@ -33,13 +35,15 @@ export function SourceCard({ choice: { source, from }, resumes, listens }: Props
   const [minutes] = usePreference("defaultDurationMin");
   const saved = useAppSelector(selectSavedWords).length;
 
-  const outlook = isTextSource(source) ? outlookOf(source, from, wpm, minutes) : undefined;
+  const outlook = isTextSource(source) ? outlookOf(source, from, wpm / repeats, minutes) : undefined;
   const words = outlook?.words ?? (source.type === "common" ? source.size : saved);
   const opening = resumes ? t.continueFrom : t.startsAt;
-  const size = t.wordCount(words, format.number(words));
+  const staysPut = repeats === Infinity;
+  const size = repeats > 1 && !staysPut ? t.repeated(format.words(words), repeats) : format.words(words);
 
   function forecast() {
     if (!outlook) return t.shuffled;
+    if (staysPut) return t.repeatsFirst(formatPlace(outlook.span.first));
     if (listens) return t.reciterSetsPace;
     return outlook.endsEarly ? t.fits(minutes) : t.reach(minutes, formatPlace(outlook.span.last));
   }
@@ -53,7 +57,9 @@ export function SourceCard({ choice: { source, from }, resumes, listens }: Props
         </Copy>
         {source.type === "surah" && <SurahName surah={source.surah} size={26} />}
       </View>
-      <Copy kind="detail">{listens ? size : t.timed(size, format.duration(words * turnMs(wpm)))}</Copy>
+      <Copy kind="detail">
+        {listens || staysPut ? size : t.timed(size, format.duration(words * repeats * turnMs(wpm)))}
+      </Copy>
       {/* Always a line, so that the sliders below do not move under the finger. */}
       <Copy kind="detail">{forecast()}</Copy>
     </Surface>

@@ -1,5 +1,6 @@
 import type { TextSource } from "@/types/practice";
 import type { AyahSpan, WordPlace } from "@/types/quran";
+import { clamp } from "@/utils/clamp";
 
 import { trackOf } from "./track";
 
@@ -7,7 +8,7 @@ import { trackOf } from "./track";
 export function outlookOf(source: TextSource, from: WordPlace | undefined, wpm: number, minutes: number) {
   const track = trackOf({ source, from });
   const words = track.length - track.start;
-  const reached = Math.min(words, wpm * minutes);
+  const reached = clamp(Math.ceil(wpm * minutes), { min: 1, max: words });
   const span: AyahSpan = { first: track.at(track.start), last: track.at(track.start + reached - 1) };
   return { words, span, endsEarly: reached === words };
 }
