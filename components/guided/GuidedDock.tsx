@@ -63,6 +63,8 @@ export function GuidedDock({ runner, last, onToggle, onStep }: Props) {
       <RoundButton
         role="switch"
         aria-checked={listening.isOn}
+        // The open sheet has the same switch.
+        aria-hidden={isChoosing}
         kind="sand"
         icon={listening.isOn ? "volume-2" : "volume-x"}
         label={listen}

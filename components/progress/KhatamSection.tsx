@@ -30,9 +30,9 @@ export function KhatamSection() {
         <ControlRow>
           <View style={styles.figures}>
             <Copy kind="headline" testID="read-count" style={styles.count}>
-              {format.number(whole.read)}
+              {whole.read}
               <Copy kind="detail" tone="second">
-                {` ${t.ofAyahs(format.number(whole.total))}`}
+                {` ${t.ofAyahs(whole)}`}
               </Copy>
             </Copy>
             <Copy kind="label">{format.percent(whole.percent)}</Copy>

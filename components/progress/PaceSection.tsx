@@ -7,7 +7,6 @@ import { ControlRow, LinkRow, RowGroup } from "@/components/Rows";
 import { Section } from "@/components/Section";
 import { progressStrings } from "@/constants/strings/progress";
 import { sessionStrings } from "@/constants/strings/session";
-import { useFormat } from "@/hooks/useFormat";
 import { useAppSelector } from "@/hooks/useStore";
 import { useStrings } from "@/hooks/useStrings";
 import {
@@ -22,13 +21,12 @@ import { paceSeries } from "@/utils/paceSeries";
 export function PaceSection() {
   const t = useStrings(progressStrings);
   const { paceNote } = useStrings(sessionStrings);
-  const format = useFormat();
   const sessions = useAppSelector(selectSessionCount);
   const days = useAppSelector(selectActiveDays).size;
   const average = useAppSelector(selectAveragePace);
   const latest = useAppSelector(selectLatestPace);
   const { period, points } = paceSeries(useAppSelector(selectPaceByDay));
-  const pace = (wpm?: number) => (wpm ? { value: format.number(wpm), unit: t.wpm } : { value: "–" });
+  const pace = (wpm?: number) => (wpm ? { value: String(wpm), unit: t.wpm } : { value: "–" });
   return (
     <Section title={t.training} note={paceNote}>
       <RowGroup>
@@ -36,8 +34,8 @@ export function PaceSection() {
           <Figures
             kind="headline"
             figures={[
-              { value: format.number(sessions), label: t.sessions, testID: "session-count" },
-              { value: format.number(days), label: t.daysPractised },
+              { value: String(sessions), label: t.sessions, testID: "session-count" },
+              { value: String(days), label: t.daysPractised },
               { ...pace(average), label: t.averagePace },
               { ...pace(latest), label: t.latestPace },
             ]}

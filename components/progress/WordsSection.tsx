@@ -9,14 +9,12 @@ import { Section } from "@/components/Section";
 import { progressStrings } from "@/constants/strings/progress";
 import { reviewStrings } from "@/constants/strings/review";
 import { useSavedWords } from "@/hooks/review/useSavedWords";
-import { useFormat } from "@/hooks/useFormat";
 import { useStrings } from "@/hooks/useStrings";
 import { countDue, dueOverWeek } from "@/utils/due";
 
 export function WordsSection() {
   const t = useStrings(progressStrings);
   const review = useStrings(reviewStrings);
-  const format = useFormat();
   const { words, now } = useSavedWords();
   const due = countDue(words, now);
   return (
@@ -25,8 +23,8 @@ export function WordsSection() {
         <ControlRow>
           <Figures
             figures={[
-              { value: format.number(words.length), label: t.saved, testID: "saved-count" },
-              { value: format.number(due), label: t.dueNow, testID: "due-count" },
+              { value: String(words.length), label: t.saved, testID: "saved-count" },
+              { value: String(due), label: t.dueNow, testID: "due-count" },
             ]}
           />
           {words.length > 0 ? (

@@ -10,7 +10,11 @@ export function MeaningSettings() {
   const [translates, setTranslates] = usePreference("showTranslation");
   const [language, setLanguage] = usePreference("transLang");
   const [transliterates, setTransliterates] = usePreference("showTranslit");
-  const languages = (["en", "fr"] as const).map((value) => ({ value, label: t.languages[value] }));
+  const languages = (["en", "fr"] as const).map((value) => ({
+    value,
+    label: t.languages[value],
+    spokenLabel: t.translationIn(t.languages[value]),
+  }));
   return (
     <RowGroup>
       <ToggleRow label={t.translation} value={translates} onChange={setTranslates} />

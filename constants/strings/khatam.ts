@@ -1,6 +1,6 @@
 const en = {
   title: "Khatam",
-  ofAyahs: (total: string) => `of ${total} ayahs read`,
+  ofAyahs: ({ total }: { read: number; total: number }) => `of ${total} ayahs read`,
   read: "read",
   juzShare: (juz: number, percent: string) => `Juz ${juz}, ${percent} read`,
   gridHint: "Tap a juz to open its first unread ayah.",
@@ -19,7 +19,7 @@ const en = {
 
 const fr: typeof en = {
   title: "Khatma",
-  ofAyahs: (total) => `sur ${total} versets`,
+  ofAyahs: ({ read, total }) => `${read < 2 ? "verset lu" : "versets lus"} sur ${total}`,
   read: "du Coran",
   juzShare: (juz, percent) => `Juz ${juz}, lu à ${percent}`,
   gridHint: "Touchez un juz pour ouvrir son premier verset non lu.",

@@ -94,7 +94,7 @@ test.each([
 
 test("a complete khatam stays listed after a new one is begun", async () => {
   await openWith("/progress", { ayahsRead: firstAyahsRead(6236, NOON) });
-  expectFigures({ read: "6,236" });
+  expectFigures({ read: 6236 });
   await press("Begin a new khatam");
   await press("Begin");
   expectFigures({ read: 0 });

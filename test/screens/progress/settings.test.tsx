@@ -61,6 +61,7 @@ test("Reset leaves no key, file, reminder or figure, also after a relaunch", asy
 
 test("a French phone starts with the French translation, and Reset asks for EFFACER", async () => {
   await openWith("/settings", {}, { locale: "fr" });
+  expect(screen.getByLabelText("Traduction en français")).toBeChecked();
   expect(screen.getAllByRole("radio", { name: "Français", checked: true })).toHaveLength(2);
   await press("Effacer toutes les données");
   type("effacer");
