@@ -23,6 +23,11 @@ function formatsIn(language: Language) {
 
   return {
     number,
+    /** "1,250 words". French keeps the singular for none. */
+    words(count: number) {
+      if (language === "en") return `${number(count)} ${count === 1 ? "word" : "words"}`;
+      return `${number(count)}\u00a0${count < 2 ? "mot" : "mots"}`;
+    },
     /** From a value between 0 and 100. */
     percent: (value: number) => number(value) + convention.percent,
     /** By a date-fns pattern. French writes a month's first day as "1er". */

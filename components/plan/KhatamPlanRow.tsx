@@ -19,7 +19,7 @@ export function KhatamPlanRow() {
     const standing = selectKhatamStanding(state, today);
     if (standing.wordsLeft === 0) return t.complete;
     const { words } = portionLeft(state.routine.plan, standing);
-    return words > 0 ? t.leftToday(t.words(format.number(words))) : t.portionRead;
+    return words > 0 ? t.leftToday(format.words(words)) : t.portionRead;
   });
   return <LinkRow label={t.title} detail={detail} onPress={() => router.navigate("/routine/plan")} />;
 }

@@ -27,8 +27,8 @@ export function PlanForecast({ plan }: { plan: KhatamPlan }) {
         {format.date(noonOf(finishingDay(plan, standing)))}
       </Copy>
       <Copy kind="detail">
-        {t.daily(t.words(format.number(dailyWords)), roughMinutes(dailyWords * turnMs(wpm)))}{" "}
-        {fitsPractice(dailyWords, room) ? t.fitsPractice : t.exceedsPractice(t.words(format.number(room)))}
+        {t.daily(format.words(dailyWords), roughMinutes(dailyWords * turnMs(wpm)))}{" "}
+        {fitsPractice(dailyWords, room) ? t.fitsPractice : t.exceedsPractice(format.words(room))}
       </Copy>
     </Surface>
   );

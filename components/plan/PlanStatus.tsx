@@ -57,7 +57,7 @@ export function PlanStatus({ plan, onChange }: { plan: KhatamPlan; onChange: () 
         <Ledger
           rows={[
             { label: t.readSoFar, value: format.percent(whole.percent) },
-            { label: t.stillToRead, value: t.words(format.number(standing.wordsLeft)) },
+            { label: t.stillToRead, value: format.words(standing.wordsLeft) },
             {
               label: t.finishingOn,
               value: format.date(noonOf(finishingDay(plan, standing))),

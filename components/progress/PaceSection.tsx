@@ -20,13 +20,13 @@ import { paceSeries } from "@/utils/paceSeries";
 
 export function PaceSection() {
   const t = useStrings(progressStrings);
-  const { paceNote } = useStrings(sessionStrings);
+  const { paceNote, wpmUnit } = useStrings(sessionStrings);
   const sessions = useAppSelector(selectSessionCount);
   const days = useAppSelector(selectActiveDays).size;
   const average = useAppSelector(selectAveragePace);
   const latest = useAppSelector(selectLatestPace);
   const { period, points } = paceSeries(useAppSelector(selectPaceByDay));
-  const pace = (wpm?: number) => (wpm ? { value: String(wpm), unit: t.wpm } : { value: "–" });
+  const pace = (wpm?: number) => (wpm ? { value: String(wpm), unit: wpmUnit } : { value: "–" });
   return (
     <Section title={t.training} note={paceNote}>
       <RowGroup>
@@ -41,7 +41,7 @@ export function PaceSection() {
             ]}
           />
           {points.length > 0 ? (
-            <LineChart title={t.paceBy[period]} points={points} period={period} unit={t.wpm} />
+            <LineChart title={t.paceBy[period]} points={points} period={period} unit={wpmUnit} />
           ) : (
             <Copy kind="detail" tone="quiet">
               {t.paceHint}

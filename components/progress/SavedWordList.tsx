@@ -36,7 +36,7 @@ function SearchableWords({ onOpen }: { onOpen: (place: WordPlace) => void }) {
           onChangeText={setTyped}
         />
         <Copy kind="eyebrow" tone="second" aria-live="polite">
-          {t.wordCount(newestFirst.length, format.number(newestFirst.length))}
+          {format.words(newestFirst.length)}
         </Copy>
       </View>
       <FlashList

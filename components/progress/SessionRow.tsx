@@ -19,7 +19,7 @@ export function SessionRow({ session }: { session: Session }) {
   const source = parseSource(sourceRef ? `${sourceType}:${sourceRef}` : sourceType);
   const facts = [
     mode === "selfTimed" ? t.selfTimed : modes[mode],
-    t.wordCount(wordsShown, format.number(wordsShown)),
+    format.words(wordsShown),
     format.duration(session.activeMs),
   ];
   return (

@@ -31,7 +31,7 @@ export function WeekAhead({ days }: { days: { date: LocalDate; count: number }[]
               key={date}
               accessible
               role="img"
-              aria-label={`${weekday}, ${t.wordCount(count, format.number(count))}`}
+              aria-label={`${weekday}, ${format.words(count)}`}
               style={styles.day}
             >
               <Copy kind="caption">{count}</Copy>

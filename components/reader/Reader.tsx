@@ -7,6 +7,7 @@ import { TextGate } from "@/components/quran/TextGate";
 import { RecitationDock } from "@/components/recitation/RecitationDock";
 import { RoundButton } from "@/components/RoundButton";
 import { readerStrings } from "@/constants/strings/reader";
+import { setupStrings } from "@/constants/strings/setup";
 import { useEarlierPlace } from "@/hooks/reader/useEarlierPlace";
 import { useLinkInStep } from "@/hooks/reader/useLinkInStep";
 import { usePlaceKeeper } from "@/hooks/reader/usePlaceKeeper";
@@ -30,6 +31,7 @@ interface Props {
 export function Reader({ opening, isAyahNamed }: Props) {
   const { surah } = opening;
   const t = useStrings(readerStrings);
+  const { continueFrom } = useStrings(setupStrings);
   const keeper = usePlaceKeeper(opening);
   const earlier = useEarlierPlace(keeper, opening, isAyahNamed);
   useLinkInStep(keeper, opening.ayah);
@@ -49,7 +51,7 @@ export function Reader({ opening, isAyahNamed }: Props) {
       compact
       kind="sand"
       icon="corner-up-left"
-      label={t.continueFrom(formatPlace(earlier))}
+      label={continueFrom(formatPlace(earlier))}
       onPress={() => keeper.jumpTo(earlier.ayah)}
     />
   );

@@ -10,6 +10,7 @@ import { Section } from "@/components/Section";
 import { REREAD_LENGTHS } from "@/constants/routine";
 import { routineStrings } from "@/constants/strings/routine";
 import { selfTimedStrings } from "@/constants/strings/selfTimed";
+import { useFormat } from "@/hooks/useFormat";
 import { useAppDispatch, useAppSelector } from "@/hooks/useStore";
 import { useStrings } from "@/hooks/useStrings";
 import { routineChanged } from "@/store/routine";
@@ -28,6 +29,7 @@ interface Props {
 export function RereadChoice({ length, onLengthChange, onBegin }: Props) {
   const t = useStrings(selfTimedStrings);
   const { place } = useStrings(routineStrings);
+  const format = useFormat();
   const dispatch = useAppDispatch();
   const from = useAppSelector(({ routine }) => routine.rereadPlace ?? routine.nextPlace);
   const aimExplained = useAppSelector(({ routine }) => routine.aimExplained);
@@ -41,7 +43,7 @@ export function RereadChoice({ length, onLengthChange, onBegin }: Props) {
   const footer = (
     <>
       <Copy kind="detail" tone="second" centered aria-live="polite" testID="reread-passage">
-        {t.passage(namePassage(passage), wordCountIn(passage))}
+        {`${namePassage(passage)} · ${format.words(wordCountIn(passage))}`}
       </Copy>
       <Button label={t.begin} onPress={begin} />
     </>

@@ -5,6 +5,7 @@ import { PickList, PickRow } from "@/components/PickList";
 import { ControlRow, LinkRow, RowGroup } from "@/components/Rows";
 import { SurahPicker } from "@/components/session/SurahPicker";
 import { Sheet } from "@/components/Sheet";
+import { bookmarkStrings } from "@/constants/strings/bookmarks";
 import { sessionStrings } from "@/constants/strings/session";
 import { setupStrings } from "@/constants/strings/setup";
 import { COMMON_WORD_SETS } from "@/constants/wordSets";
@@ -46,7 +47,7 @@ function BookmarkSources({ onPick, onClose }: Props) {
   return (
     <Sheet title={t.chooseBookmark} onClose={onClose} scroll={newestFirst.length === 0}>
       {newestFirst.length === 0 ? (
-        <Guidance icon="bookmark" title={t.noBookmarks} detail={t.noBookmarksDetail} />
+        <Guidance icon="bookmark" title={none} detail={noneDetail} />
       ) : (
         <PickList
           items={newestFirst}
@@ -79,11 +80,7 @@ function WordSetSources({ onPick, onClose }: Props) {
     <Sheet title={t.chooseWordSet} onClose={onClose}>
       <RowGroup>
         {saved > 0 ? (
-          <LinkRow
-            label={savedSet}
-            detail={t.wordCount(saved, format.number(saved))}
-            onPress={() => onPick({ type: "saved" })}
-          />
+          <LinkRow label={savedSet} detail={format.words(saved)} onPress={() => onPick({ type: "saved" })} />
         ) : (
           <ControlRow label={savedSet} detail={howToSave} />
         )}

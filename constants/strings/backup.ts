@@ -78,7 +78,7 @@ const en = {
 
 const fr: typeof en = {
   title: "Sauvegarde",
-  note: "Mahir n’a pas de compte\u00a0: cet appareil détient la seule copie de vos progrès. Une sauvegarde les protège et les transfère sur un nouveau téléphone.",
+  note: "Mahir fonctionne sans compte\u00a0: cet appareil détient la seule copie de vos progrès. Une sauvegarde les protège et les transfère sur un nouveau téléphone.",
   save: "Faire une sauvegarde",
   lastSaved: (date) => `Dernière sauvegarde\u00a0: ${date}`,
   neverSaved: "Aucune sauvegarde",

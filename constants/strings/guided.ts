@@ -3,7 +3,7 @@ const en = {
   pause: "Pause",
   previousAyah: "Previous ayah",
   nextAyah: "Next ayah",
-  options: "Reading options",
+  options: "Reading settings",
   topics: { reading: "Reading", recitation: "Recitation", offline: "Offline" },
 
   experimental: "Experimental",
@@ -31,7 +31,7 @@ const fr: typeof en = {
   pause: "Pause",
   previousAyah: "Verset précédent",
   nextAyah: "Verset suivant",
-  options: "Options de lecture",
+  options: "Réglages de lecture",
   topics: { reading: "Lecture", recitation: "Récitation", offline: "Hors ligne" },
 
   experimental: "Expérimental",

@@ -13,7 +13,7 @@ const fr: typeof en = {
   settings: "Réglages",
   continue: "Continuer",
   review: "Révision",
-  due: (count) => (count < 2 ? "mot à revoir" : "mots à revoir"),
+  due: (count) => (count < 2 ? "mot à réviser" : "mots à réviser"),
   invitation: "Régler votre pratique",
   invitationDetail: "Rythme, durée et départ, en 1\u00a0min",
   decline: "Non merci",

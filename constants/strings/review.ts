@@ -50,7 +50,7 @@ const fr: typeof en = {
 
   roundOver: "C’est tout pour le moment",
   wordsReviewed: (count) => (count < 2 ? "mot révisé" : "mots révisés"),
-  ownView: "Vos appréciations n’engagent que vous. Elles fixent seulement le retour de chaque mot.",
+  ownView: "Vos appréciations sont personnelles. Elles fixent seulement le retour de chaque mot.",
 
   nothingDue: (date) => `Rien à réviser\u00a0— prochaine révision le ${unbroken(date)}`,
   timePattern: "H\u00a0'h'\u00a0mm",

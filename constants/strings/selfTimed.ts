@@ -6,7 +6,8 @@ const en = {
   paused: "The clock is stopped",
   pausedDetail: "Resume when you are ready to read on.",
   doubts: {
-    tooShort: "That was too quick for reading aloud, so the time was not kept. Read to the end, then tap.",
+    tooShort:
+      "That was too quick for reading aloud, so the time was not kept. Read to the end, then tap “I have finished”.",
     tooLong: "The clock seems to have been left running, so the time was not kept.",
   },
   aim: "The aim is measured recitation, not speed. The clock only shows hesitation fading.",
@@ -26,7 +27,6 @@ const en = {
   rereadDetail: "Read aloud in your own time. Listen to the reciter in between if you like.",
   length: "Length",
   lengths: { 50: "Short", 120: "Medium", 200: "Long" },
-  passage: (name: string, words: number) => `${name} · ${words} words`,
   readingOf: (round: number, rounds: number) => `Reading ${round} of ${rounds}`,
   beginRound: (round: number) => `Begin reading ${round}`,
   rounds: ["First", "Second", "Third"],
@@ -37,9 +37,8 @@ const en = {
 
   chart: "Self-timed reading",
   chartName: "First-reading rate by week",
-  rateUnit: "wpm",
   chartNote:
-    "Your first reading of each passage in Read it again, week by week. It is apart from training pace.",
+    "Your first reading of each passage in Read it again, week by week. It is separate from training pace.",
   chartEmpty:
     "Time yourself on a short passage now and then, and see here how your reading changes over the weeks.",
 };
@@ -53,7 +52,7 @@ const fr: typeof en = {
   pausedDetail: "Reprenez quand vous voulez.",
   doubts: {
     tooShort:
-      "C’était trop rapide pour une lecture à voix haute\u00a0: ce temps n’est pas gardé. Lisez jusqu’au bout, puis touchez.",
+      "C’était trop rapide pour une lecture à voix haute\u00a0: ce temps n’est pas gardé. Lisez jusqu’au bout, puis touchez «\u00a0J’ai terminé\u00a0».",
     tooLong: "Le chronomètre semble être resté en marche\u00a0: ce temps n’est pas gardé.",
   },
   aim: "Le but est une récitation posée, non la vitesse. Le chronomètre montre seulement l’hésitation qui s’efface.",
@@ -74,7 +73,6 @@ const fr: typeof en = {
     "Lisez à voix haute, sans vous presser. Entre deux lectures, vous pouvez écouter le récitateur.",
   length: "Longueur",
   lengths: { 50: "Court", 120: "Moyen", 200: "Long" },
-  passage: (name, words) => `${name} · ${words}\u00a0mots`,
   readingOf: (round, rounds) => `Lecture ${round} sur ${rounds}`,
   beginRound: (round) => `Commencer la lecture ${round}`,
   rounds: ["Première", "Deuxième", "Troisième"],
@@ -83,9 +81,8 @@ const fr: typeof en = {
   tappedNote: "Les mots enregistrés reviennent dans la Révision.",
   nextPassage: "Passage suivant",
 
-  chart: "Lecture auto-chronométrée",
+  chart: "Lecture chronométrée",
   chartName: "Débit en première lecture, par semaine",
-  rateUnit: "mots/min",
   chartNote:
     "Votre première lecture de chaque passage dans «\u00a0Lire et relire\u00a0», semaine après semaine. Elle est distincte du rythme d’entraînement.",
   chartEmpty:

@@ -1,8 +1,11 @@
+const WPM = { en: "wpm", fr: "mots/min" };
+
 const en = {
   modes: { recognition: "Word Recognition", guided: "Guided Reading" },
 
   pace: "Pace",
-  wpm: (wpm: number) => `${wpm} wpm`,
+  wpmUnit: WPM.en,
+  wpm: (wpm: number) => `${wpm} ${WPM.en}`,
   paceNote: "Pace is a training setting. It says nothing of how well you read.",
   duration: "Duration",
   minutes: (minutes: number) => `${minutes} min`,
@@ -15,7 +18,6 @@ const en = {
     4: { name: "Bare letters", detail: "No marks at all" },
   },
 
-  juz: (juz: number) => `Juz ${juz}`,
   savedSet: "My saved words",
   commonSet: (size: string) => `The ${size} commonest words`,
   warmUpOf: (passage: string) => `Warm-up: ${passage}`,
@@ -43,7 +45,8 @@ const fr: typeof en = {
   modes: { recognition: "Reconnaissance des mots", guided: "Lecture guidée" },
 
   pace: "Rythme",
-  wpm: (wpm) => `${wpm}\u00a0mots/min`,
+  wpmUnit: WPM.fr,
+  wpm: (wpm) => `${wpm}\u00a0${WPM.fr}`,
   paceNote: "Le rythme est un réglage d’entraînement. Il ne dit rien de la qualité de votre lecture.",
   duration: "Durée",
   minutes: (minutes) => `${minutes}\u00a0min`,
@@ -56,7 +59,6 @@ const fr: typeof en = {
     4: { name: "Lettres seules", detail: "Aucun signe" },
   },
 
-  juz: (juz) => `Juz ${juz}`,
   savedSet: "Mes mots enregistrés",
   commonSet: (size) => `Les ${size} mots les plus fréquents`,
   warmUpOf: (passage) => `Échauffement\u00a0: ${passage}`,

@@ -27,7 +27,7 @@ const fr: typeof en = {
   themes: { system: "Système", light: "Clair", dark: "Sombre" },
   language: "Langue de l’application",
   reading: "Lecture",
-  sessions: "Séances par défaut",
+  sessions: "Réglages des séances",
 
   startOver: "Repartir de zéro",
   reset: "Effacer toutes les données",

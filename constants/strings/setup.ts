@@ -31,10 +31,7 @@ const en = {
   noSurahDetail: "Try its number, or its name in Arabic or Latin letters.",
   chooseJuz: "Choose a juz",
   chooseBookmark: "Choose a bookmark",
-  noBookmarks: "No bookmarks yet",
-  noBookmarksDetail: "In the Reader, long-press an ayah or tap its bookmark icon.",
   chooseWordSet: "Choose a word set",
-  wordCount: (count: number, words: string) => `${words} ${count === 1 ? "word" : "words"}`,
   shareOfText: (percent: string) => `About ${percent} of the Quran’s text`,
 };
 
@@ -71,10 +68,7 @@ const fr: typeof en = {
   noSurahDetail: "Essayez son numéro, ou son nom en lettres arabes ou latines.",
   chooseJuz: "Choisir un juz",
   chooseBookmark: "Choisir un signet",
-  noBookmarks: "Aucun signet",
-  noBookmarksDetail: "En lisant, faites un appui long sur un verset ou touchez son icône de signet.",
   chooseWordSet: "Choisir une liste de mots",
-  wordCount: (count, words) => `${words}\u00a0${count < 2 ? "mot" : "mots"}`,
   shareOfText: (percent) => `Environ ${percent} du texte du Coran`,
 };
 

@@ -1,3 +1,4 @@
+import { quranStrings } from "@/constants/strings/quran";
 import { sessionStrings } from "@/constants/strings/session";
 import { useFormat } from "@/hooks/useFormat";
 import { useStrings } from "@/hooks/useStrings";
@@ -7,13 +8,14 @@ import { surahAt } from "@/utils/quran/surahs";
 
 export function useSourceName() {
   const t = useStrings(sessionStrings);
+  const { juz } = useStrings(quranStrings);
   const format = useFormat();
   return (source: PracticeSource): string => {
     switch (source.type) {
       case "surah":
         return surahAt(source.surah).nameTranslit;
       case "juz":
-        return t.juz(source.juz);
+        return juz(source.juz);
       case "bookmark":
         return formatNamedPlace(source.place);
       case "passage":

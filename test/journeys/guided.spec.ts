@@ -67,7 +67,7 @@ test("the screen and each part of its options are accessible", async ({ page, co
   await button(page, "Pause").click();
   await expect(page.getByText("approximate timing", { exact: true })).toBeVisible();
   await expectAccessible(page);
-  await button(page, "Reading options").click();
+  await button(page, "Reading settings").click();
   for (const name of ["Reading", "Recitation", "Offline"]) {
     await page.getByRole("radio", { name }).click();
     await expectAccessible(page);

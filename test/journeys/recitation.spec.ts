@@ -163,7 +163,7 @@ test("a downloaded surah plays with the network off after a relaunch, until the 
   const host = await startAudioHost(context, 0.6);
   const sounds = await watchSounds(page);
   await page.goto("/session/guided?source=surah:103&wpm=40");
-  await button(page, "Reading options").click();
+  await button(page, "Reading settings").click();
   await page.getByRole("radio", { name: "Offline" }).click();
   host.manner = "slow";
   await button(page, "Download this surah").click();

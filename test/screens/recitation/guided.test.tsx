@@ -160,7 +160,7 @@ describe("listening along", () => {
   test("repeats and Your turn: the basmala plays once, and the learner gets the reciter's time", async () => {
     const app = install();
     await app.open("source=surah:112&wpm=300&audio=1");
-    await press("Reading options");
+    await press("Reading settings");
     await press("Your turn", "switch");
     await press("Reading", "radio");
     await press("3 times", "radio");
@@ -179,7 +179,7 @@ describe("listening along", () => {
 test("a download is counted from the files, and a cached ayah plays offline after a relaunch", async () => {
   const app = install();
   const first = await app.open("source=surah:112");
-  await press("Reading options");
+  await press("Reading settings");
   await press("Offline", "radio");
   await press("Download this surah");
   await listen(200);
@@ -194,7 +194,7 @@ test("a download is counted from the files, and a cached ayah plays offline afte
   await listen(1500);
   expect(listenSwitch()).toBeEnabled();
   expect([...app.world.sounding]).toMatchObject([{ uri: "memory:alafasy-112003.mp3" }]);
-  await press("Reading options");
+  await press("Reading settings");
   await press("Offline", "radio");
   expect(screen.getByText("3 of 4 ayahs offline")).toBeOnTheScreen();
 });
