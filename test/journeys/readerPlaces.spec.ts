@@ -107,6 +107,21 @@ test("a glance at the top of a surah, or at another, loses no place", async ({ p
   expect(await storedPlaces(page, "ayahsRead")).toEqual([]);
 });
 
+test("a link to another ayah keeps the earlier place, through a reload, until the learner scrolls", async ({
+  page,
+}) => {
+  await page.goto("/reader/2?ayah=50");
+  await expect.poll(() => storedPlaces(page, "positions")).toEqual(["2:50"]);
+  await page.goto("/reader/2?ayah=200");
+  await expectAtTop(page, "2:200");
+  await page.reload();
+  await expectAtTop(page, "2:200");
+  await expect(button(page, "Continue from 2:50")).toBeVisible();
+  await scrollDownTo(page, "2:201");
+  await expect(button(page, "Continue from 2:50")).toBeHidden();
+  await expect.poll(() => storedPlaces(page, "positions")).toEqual(["2:201"]);
+});
+
 test("coming back from a drill finds the Reader where it was", async ({ page }) => {
   await page.goto("/reader/18?ayah=9");
   await expectAtTop(page, "18:9");

@@ -33,6 +33,16 @@ test("a failed read says so, and Try again opens the link with the data whole", 
   expect(screen.getByTestId("session-count")).toHaveTextContent(/^9/);
 });
 
+test("a read that fails again says what can be done, and nothing is written", async () => {
+  const before = new Map(storage.keyValues.values);
+  storage.keyValues.before = failing("get", "sessions");
+  await open("/");
+  expect(screen.queryByText(/reinstall/)).toBeNull();
+  await press("Try again");
+  expect(screen.getByText(/restart your device.*reinstall Mahir/s)).toBeOnTheScreen();
+  expect(storage.keyValues.values).toEqual(before);
+});
+
 test("a failed write shows as not saved until a retry works", async () => {
   await open("/settings");
   storage.keyValues.before = failing("set");
@@ -122,6 +132,39 @@ test("Restore compares, replaces on confirmation, and can be undone after a rela
   await press(/Undo restore/);
   await press("Undo restore");
   expect(storedRows(storage, "reviewEvents")).toEqual(here.reviewEvents);
+});
+
+describe("a confirmed restore", () => {
+  async function chooseBackup() {
+    storage.backupFiles.chosen = fileHolding(encodeBackup(inFile, NOW));
+    const app = await open("/");
+    await press("Settings");
+    await pass(500);
+    await press(/^Restore/);
+    return app;
+  }
+
+  test("covers the app, and tells its outcome even if Settings was left", async () => {
+    await chooseBackup();
+    const { set } = storage.keyValues;
+    storage.keyValues.set = (key, value) =>
+      new Promise((resolve) => setTimeout(resolve, 10)).then(() => set(key, value));
+    await press("Replace my data");
+    await act(async () => router.back());
+    expect(screen.getByText(/Putting your data in place/)).toBeOnTheScreen();
+    expect(screen.queryAllByRole("button")).toEqual([]);
+    await pass(1000);
+    expect(screen.getByText("Your backup is restored.")).toBeOnTheScreen();
+    expect(screen.queryByText(/Putting your data in place/)).toBeNull();
+  });
+
+  test("changes nothing when the text, which checks its words, does not load", async () => {
+    const { services } = await chooseBackup();
+    jest.spyOn(services.quranText, "load").mockResolvedValueOnce(undefined);
+    await press("Replace my data");
+    expect(screen.getByText(/Nothing was restored/)).toBeOnTheScreen();
+    expect(storedRows(storage, "savedWords")).toEqual(here.savedWords);
+  });
 });
 
 test("a cut-off file is refused with its cause, and changes nothing", async () => {

@@ -203,6 +203,13 @@ describe("bookmarks", () => {
     },
   );
 
+  test("a double tap on the icon keeps the note", async () => {
+    const bookmarks = [bookmarkAt(2, 255, "Every night")];
+    const app = await open("/reader/2?ayah=255", { bookmarks });
+    for (const name of ["Remove bookmark 2:255", "Bookmark 2:255"]) await press(name);
+    expect(app.rows("bookmarks")).toEqual(bookmarks);
+  });
+
   test("a note takes 200 code points, and is not dropped without a question", async () => {
     const app = await open("/bookmarks", { bookmarks: [bookmarkAt(2, 255)] });
     await press("Edit note for 2:255");

@@ -4,7 +4,7 @@ import { press, textOf } from "@/test/screens/session/steps";
 import { drillWords } from "@/test/support/drillWords";
 import { wordDueAt } from "@/test/support/learnerRows";
 import { pass, renderApp } from "@/test/support/renderApp";
-import { DAY_MS } from "@/utils/localDate";
+import { DAY_MS, toInstant } from "@/utils/localDate";
 import { surahSpan } from "@/utils/quran/surahs";
 
 import { MORNING, openAt, passSeconds } from "./learner";
@@ -42,6 +42,7 @@ test("one tap runs the due words, the drill and Guided Reading, then one Summary
   expect(textOf("words-shown")).toBe("86");
   expect(textOf("ayahs-covered")).toBe("11");
   expect(textOf("words-reviewed")).toBe("2");
+  expect(screen.getByRole("radio", { name: "About right" })).toBeOnTheScreen();
   expect(app.rows("sessions")).toMatchObject([
     { mode: "recognition", sourceRef: "113:1-114:6", wordsShown: 43 },
     { mode: "guided", sourceRef: "113:1-114:6", wordsShown: 43 },
@@ -104,7 +105,37 @@ test("each ayah is read once and in silence, whatever Guided Reading's own optio
   expect(app.services.audio.world.played).toEqual([]);
 });
 
+test("the practice moves Home's Continue, and leaves both modes' own places alone", async () => {
+  const place = { surah: 18, ayah: 10, wordIndex: 0, source: "surah:18", updatedAt: toInstant(MORNING) };
+  const positions = (["recognition", "guided"] as const).map((mode) => ({ mode, ...place }));
+  const app = await openAt("/today", { ...NEAR_THE_END, positions });
+  await passSeconds(22 + 5);
+  await press("End");
+  expect(screen.getByTestId("continue")).toHaveTextContent(/113:3/);
+  expect(app.rows("positions").slice(1)).toEqual(positions);
+});
+
+test("the Summary does not ask about the pace when the reciter led", async () => {
+  await openAt("/today", { routine: { nextPlace: { surah: 114, ayah: 5 } } });
+  await passSeconds(5);
+  await press("Listen along", "switch");
+  await passSeconds(20);
+  expect(screen.getByTestId("words-shown")).toBeOnTheScreen();
+  expect(screen.queryByRole("radio", { name: "About right" })).toBeNull();
+});
+
 describe("a khatam plan", () => {
+  test.each([
+    ["stopped and brought back", [/Stop the plan/, "Undo"], "Resume"],
+    ["saved unchanged", [/Change the plan/, "Save the plan"], "Resume"],
+    ["begun anew", [/Stop the plan/, "Begin the plan"], "Start"],
+  ])("%s during a practice", async (_, presses, verb) => {
+    await openAt("/today", { routine: { plan: { finishBy: "2028-01-01", dailyWords: 100 } } });
+    await passSeconds(6);
+    for (const name of ["Pause", "End", /Khatam plan/, ...presses, "Back"]) await press(name);
+    expect(screen.getByTestId("today")).toHaveTextContent(new RegExp(`${verb} today’s practice`));
+  });
+
   test("gives today's passage, and can be stopped and brought back", async () => {
     const app = await openAt("/");
     await press(/Khatam plan/);
