@@ -32,7 +32,7 @@ export function SurahShares() {
             </Copy>
           </Ring>
           <Copy tone="second" centered>
-            {format.number(whole.read)} {t.ofAyahs(format.number(whole.total))}
+            {whole.read} {t.ofAyahs(whole)}
           </Copy>
           <FinishedKhatams />
           <Section title={t.bySurah} note={t.listHint} />

@@ -43,6 +43,7 @@ function JuzSources({ onPick, onClose }: Props) {
 
 function BookmarkSources({ onPick, onClose }: Props) {
   const t = useStrings(setupStrings);
+  const { none, noneDetail } = useStrings(bookmarkStrings);
   const newestFirst = [...useAppSelector(selectBookmarks)].reverse();
   return (
     <Sheet title={t.chooseBookmark} onClose={onClose} scroll={newestFirst.length === 0}>

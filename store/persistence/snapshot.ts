@@ -5,7 +5,7 @@ import { mergeRows } from "./merging";
 import { pageKeys, tableOfKey } from "./pages";
 import type { Shelves } from "./shelves";
 import type { Damage } from "./status";
-import { learnerTables, rulesOf, toContent } from "./tableRows";
+import { learnerTables, toContent } from "./tableRows";
 import { decodeTable, encodeTable } from "./tableText";
 
 const TAKEN_AT = "takenAt";
