@@ -2,7 +2,7 @@ const expoConfig = require("eslint-config-expo/flat");
 const { defineConfig, globalIgnores } = require("eslint/config");
 
 // A folder may import only from those after it.
-const layers = ["app", "components", "hooks", "contexts", "store", "services", "utils"];
+const layers = ["routing", "app", "components", "hooks", "contexts", "store", "services", "utils"];
 const tooling = ["dev", "test", "scripts"];
 const zone = (target, above) => ({ target, from: [...tooling, ...above] });
 
@@ -24,6 +24,11 @@ module.exports = defineConfig([
         },
       ],
     },
+  },
+  {
+    // Only a require can be left out of one platform's export.
+    files: ["components/Keyboard.tsx"],
+    rules: { "@typescript-eslint/no-require-imports": "off" },
   },
   { files: ["**/*.config.js"], languageOptions: { globals: { __dirname: "readonly" } } },
 ]);

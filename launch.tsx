@@ -4,19 +4,23 @@ import { registerRootComponent } from "expo";
 import { ExpoRoot } from "expo-router";
 import { preventAutoHideAsync } from "expo-splash-screen";
 
+import { LaunchContext } from "@/contexts/LaunchContext";
 import { ServicesContext } from "@/contexts/ServicesContext";
+import { routes } from "@/routing";
+import { afterLaunch } from "@/routing/afterLaunch";
 import type { AppServices } from "@/services";
 import { loadFonts } from "@/services/fonts";
-
-const routes = require.context("./app");
 
 export function launch(services: AppServices) {
   void preventAutoHideAsync();
   // The files then arrive while the router starts.
   void loadFonts();
+  const onLaunched = () => void afterLaunch(services);
   registerRootComponent(() => (
     <ServicesContext value={services}>
-      <ExpoRoot context={routes} />
+      <LaunchContext value={onLaunched}>
+        <ExpoRoot context={routes} />
+      </LaunchContext>
     </ServicesContext>
   ));
 }

@@ -1,6 +1,5 @@
 import { Stack } from "expo-router";
-import { hide } from "expo-splash-screen";
-import { useEffect } from "react";
+import { use, useEffect } from "react";
 
 import { CrashScreen } from "@/components/data/CrashScreen";
 import { StorageGate } from "@/components/data/StorageGate";
@@ -8,13 +7,12 @@ import { KeyboardTracking } from "@/components/Keyboard";
 import { ReminderKeeper } from "@/components/routine/ReminderKeeper";
 import { ToastHost } from "@/components/ToastHost";
 import { AppearanceProvider } from "@/contexts/AppearanceProvider";
+import { LaunchContext } from "@/contexts/LaunchContext";
 import { LearnerDataProvider } from "@/contexts/LearnerDataProvider";
 import { RecitationProvider } from "@/contexts/RecitationProvider";
-import { useServices } from "@/contexts/ServicesContext";
 import { ToastProvider } from "@/contexts/ToastProvider";
 import { useFontsSettled } from "@/hooks/useFontsSettled";
 import { usePalette } from "@/hooks/usePalette";
-import { afterDrawing } from "@/services/afterDrawing";
 
 // A screen that throws is replaced in place, with the navigator alive. The second boundary is for this layout.
 export const unstable_settings = { screenErrorBoundary: CrashScreen };
@@ -25,14 +23,17 @@ const AT_ONCE = { animation: "none" } as const;
 
 function Screens() {
   const backgroundColor = usePalette().page;
-  const { quranText } = useServices();
-  useEffect(() => {
-    hide();
-    return afterDrawing(() => void quranText.load());
-  }, [quranText]);
+  const onLaunched = use(LaunchContext);
+  useEffect(() => onLaunched(), [onLaunched]);
   return (
     <RecitationProvider>
-      <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor } }}>
+      <Stack
+        screenOptions={{
+          headerShown: false,
+          fullScreenGestureEnabled: false,
+          contentStyle: { backgroundColor },
+        }}
+      >
         <Stack.Screen name="(tabs)" />
         <Stack.Screen name="session/recognition" options={AT_ONCE} />
         <Stack.Screen name="session/guided" options={AT_ONCE} />

@@ -1,18 +1,20 @@
-// A browser makes room for its keyboard itself, so only phones run the keyboard library.
 import type { PropsWithChildren } from "react";
 import { Platform } from "react-native";
-import { KeyboardAvoidingView, KeyboardProvider } from "react-native-keyboard-controller";
+
+// A browser makes room for its keyboard itself, so the web export leaves the library out.
+const keyboard: typeof import("react-native-keyboard-controller") | null =
+  Platform.OS === "web" ? null : require("react-native-keyboard-controller");
 
 export function KeyboardTracking({ children }: PropsWithChildren) {
-  if (Platform.OS === "web") return children;
-  return <KeyboardProvider preload={false}>{children}</KeyboardProvider>;
+  if (!keyboard) return children;
+  return <keyboard.KeyboardProvider preload={false}>{children}</keyboard.KeyboardProvider>;
 }
 
 export function AboveKeyboard({ children }: PropsWithChildren) {
-  if (Platform.OS === "web") return children;
+  if (!keyboard) return children;
   return (
-    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+    <keyboard.KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
       {children}
-    </KeyboardAvoidingView>
+    </keyboard.KeyboardAvoidingView>
   );
 }

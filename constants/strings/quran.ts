@@ -1,7 +1,5 @@
 const en = {
-  loading: "Loading the Quran",
   loadFailed: "The Quran’s text did not load",
-  loadFailedDetail: "Check your connection and try again. Your progress is safe.",
   listWords: "List the words",
   hideWords: "Hide the list",
   wordsOf: (place: string) => `Words of ${place}`,
@@ -12,9 +10,7 @@ const en = {
 };
 
 const fr: typeof en = {
-  loading: "Chargement du Coran",
   loadFailed: "Le texte du Coran n’a pas pu être chargé",
-  loadFailedDetail: "Vérifiez votre connexion, puis réessayez. Vos progrès sont conservés.",
   listWords: "Lister les mots",
   hideWords: "Masquer la liste",
   wordsOf: (place) => `Mots de ${place}`,

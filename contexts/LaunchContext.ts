@@ -1,0 +1,4 @@
+import { createContext } from "react";
+
+/** What to call once the first screen is mounted. */
+export const LaunchContext = createContext(() => {});

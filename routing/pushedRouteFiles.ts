@@ -1,0 +1,23 @@
+/** The files of app/ that load after the tabs. The router must know them before then; a test keeps the list whole. */
+export const PUSHED_ROUTE_FILES = [
+  "./+not-found.tsx",
+  "./about.tsx",
+  "./bookmarks.tsx",
+  "./progress/calendar.tsx",
+  "./progress/khatam.tsx",
+  "./progress/reviews.tsx",
+  "./progress/sessions.tsx",
+  "./progress/words.tsx",
+  "./reader/[surah].tsx",
+  "./review.tsx",
+  "./routine/pace.tsx",
+  "./routine/place.tsx",
+  "./routine/plan.tsx",
+  "./routine/reread.tsx",
+  "./routine/setup.tsx",
+  "./session/guided.tsx",
+  "./session/recognition.tsx",
+  "./session/setup.tsx",
+  "./settings.tsx",
+  "./today.tsx",
+];
