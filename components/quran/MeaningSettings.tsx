@@ -19,7 +19,7 @@ export function MeaningSettings() {
     <RowGroup>
       <ToggleRow label={t.translation} value={translates} onChange={setTranslates} />
       {translates && (
-        <ControlRow>
+        <ControlRow label={t.translationLanguage}>
           <Segments
             label={t.translationLanguage}
             options={languages}

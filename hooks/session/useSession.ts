@@ -5,7 +5,7 @@ import { useServices } from "@/contexts/ServicesContext";
 import { useOnLeaveApp } from "@/hooks/useOnLeaveApp";
 import { useStayAwake } from "@/hooks/useStayAwake";
 import { useAppDispatch } from "@/hooks/useStore";
-import { isAway } from "@/services/appPresence";
+import { isAway, watchBlur } from "@/services/appPresence";
 import { createSessionRunner, type SessionRunner } from "@/services/sessionRunner";
 import { createSessionRecorder } from "@/store/sessionRecorder";
 import type { SessionPlan, SessionResult } from "@/types/practice";
@@ -46,6 +46,7 @@ export function useSession({ plan, onEnd, onCheckpoint }: SessionProps): Session
     if (!isFocused || isAway()) runner.send({ type: "pause" });
   }, [runner, isFocused]);
   useOnLeaveApp(() => runner.send({ type: "pause" }));
+  useEffect(() => watchBlur(() => runner.send({ type: "pause" })), [runner]);
   useStayAwake(useRun(runner, ({ status }) => status === "ready" || status === "running"));
 
   return runner;
