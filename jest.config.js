@@ -32,6 +32,7 @@ const screensOn = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ["<rootDir>/test/screens/**/*.test.ts?(x)"],
+  resolver: "<rootDir>/test/support/resolver.js",
   setupFilesAfterEnv: ["<rootDir>/test/support/nativeMocks.ts"],
 });
 
