@@ -6,7 +6,7 @@ import { Copy } from "@/components/Copy";
 import { LoneWord } from "@/components/quran/LoneWord";
 import { TashkeelSegments } from "@/components/session/Fields";
 import { Surface } from "@/components/Surface";
-import { GUTTER } from "@/constants/layout";
+import { GUTTER, space } from "@/constants/layout";
 import { reviewStrings } from "@/constants/strings/review";
 import { sessionStrings } from "@/constants/strings/session";
 import { useIsLowWindow } from "@/hooks/useIsLowWindow";
