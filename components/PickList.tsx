@@ -1,6 +1,5 @@
-import { FlashList } from "@shopify/flash-list";
 import type { PropsWithChildren, ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { FlatList, StyleSheet } from "react-native";
 
 import { GUTTER, space } from "@/constants/layout";
 import { usePalette } from "@/hooks/usePalette";
@@ -15,15 +14,16 @@ interface Props<Item> {
   empty?: ReactElement;
 }
 
-/** A long list in a sheet, of which the learner picks one row. */
+/** A long list in a sheet, of which the learner picks one row. FlatList draws a first screenful in one pass. */
 export function PickList<Item>({ items, keyOf, renderRow, empty }: Props<Item>) {
   return (
-    <FlashList
+    <FlatList
       data={items}
       keyExtractor={keyOf}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      maintainVisibleContentPosition={{ disabled: true }}
+      initialNumToRender={11}
+      windowSize={5}
       ListEmptyComponent={empty}
       renderItem={({ item }) => renderRow(item)}
     />
