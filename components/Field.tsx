@@ -6,6 +6,7 @@ import { fonts } from "@/constants/type";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { usePalette } from "@/hooks/usePalette";
 
+import { FULL_TEXT_SCALE } from "./BarText";
 import { Copy } from "./Copy";
 import { Icon, type IconName } from "./Icon";
 
@@ -18,8 +19,11 @@ interface Props extends TextInputProps {
   error?: string;
 }
 
-/** Android raises no keyboard for a field that takes the focus before its dialog's window has it. */
-const DIALOG_OPENING_MS = 300;
+/**
+ * A field takes the focus once its dialog is open. Any sooner, Android raises no keyboard, and a browser
+ * forgets which control to give the focus back to.
+ */
+const DIALOG_OPENING_MS = Platform.OS === "android" ? 300 : 0;
 
 export function Field(props: Props) {
   const { label, icon, trailing, hint, error, autoFocus, style, onFocus, onBlur, ...input } = props;
@@ -29,7 +33,7 @@ export function Field(props: Props) {
   useAnnouncement(error);
 
   const textInput = useRef<TextInput>(null);
-  const focusesLate = autoFocus && Platform.OS === "android";
+  const focusesLate = autoFocus && Platform.OS !== "ios";
   useEffect(() => {
     if (!focusesLate) return;
     const timer = setTimeout(() => textInput.current?.focus(), DIALOG_OPENING_MS);
@@ -53,7 +57,7 @@ export function Field(props: Props) {
           aria-label={label}
           placeholderTextColor={palette.quiet}
           cursorColor={palette.ink}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={FULL_TEXT_SCALE}
           {...input}
           onFocus={(event) => {
             setHasFocus(true);

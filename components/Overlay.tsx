@@ -3,6 +3,7 @@ import { Modal, Platform, StyleSheet, View, type ModalProps } from "react-native
 
 import { usePalette } from "@/hooks/usePalette";
 
+import { FULL_TEXT_SCALE, LargestTextScale } from "./BarText";
 import { ToastHost } from "./ToastHost";
 
 const WHOLE_WINDOW = {
@@ -15,29 +16,21 @@ const WHOLE_WINDOW = {
 } satisfies ModalProps;
 
 const SharesModalContext = createContext(false);
+const IsCoveredContext = createContext(false);
 
 /**
  * A sheet, and the dialog that may be open over it. On iOS they share one Modal,
  * because the app freezes there when two are dismissed at once.
  */
 export function OverlayStack({ dialog, children }: PropsWithChildren<{ dialog: ReactNode }>) {
-  if (Platform.OS !== "ios")
-    return (
-      <>
-        {children}
-        {dialog}
-      </>
-    );
-  return (
-    <Modal {...WHOLE_WINDOW}>
-      <SharesModalContext value>
-        <View aria-hidden={Boolean(dialog)} collapsable={false} style={StyleSheet.absoluteFill}>
-          {children}
-        </View>
-        {dialog}
-      </SharesModalContext>
-    </Modal>
+  const sharesModal = Platform.OS === "ios";
+  const layers = (
+    <SharesModalContext value={sharesModal}>
+      <IsCoveredContext value={Boolean(dialog)}>{children}</IsCoveredContext>
+      {dialog}
+    </SharesModalContext>
   );
+  return sharesModal ? <Modal {...WHOLE_WINDOW}>{layers}</Modal> : layers;
 }
 
 /** A layer over the whole app that holds the focus, and closes on Android's Back and on any kind of Escape. */
@@ -46,16 +39,23 @@ export function Overlay({
   onClose,
   children,
 }: PropsWithChildren<{ label: string; onClose: () => void }>) {
+  const isCovered = use(IsCoveredContext);
   const close = () => onClose();
   const layer = (
-    <View collapsable={false} onAccessibilityEscape={close} style={StyleSheet.absoluteFill}>
-      {children}
+    <View
+      aria-hidden={isCovered}
+      collapsable={false}
+      onAccessibilityEscape={close}
+      style={StyleSheet.absoluteFill}
+    >
+      {/* A sheet that opens from a bar is no bar itself. */}
+      <LargestTextScale value={FULL_TEXT_SCALE}>{children}</LargestTextScale>
       <ToastHost edge="top" />
     </View>
   );
   if (use(SharesModalContext)) return layer;
   return (
-    <Modal {...WHOLE_WINDOW} aria-label={label} onRequestClose={close}>
+    <Modal {...WHOLE_WINDOW} aria-label={label} aria-hidden={isCovered} onRequestClose={close}>
       {layer}
     </Modal>
   );

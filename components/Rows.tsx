@@ -1,8 +1,9 @@
 import { Children, type PropsWithChildren, type ReactElement } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import type { Tone } from "@/constants/colors";
 import { radius, space } from "@/constants/layout";
+import { useIsTextHuge } from "@/hooks/useIsTextHuge";
 import { usePalette } from "@/hooks/usePalette";
 import { haptics } from "@/services/haptics";
 
@@ -16,9 +17,6 @@ interface Wording {
   detail?: string;
   tone?: Tone;
 }
-
-/** Text so large that one word can take the whole width of a row. */
-const useIsTextHuge = () => useWindowDimensions().fontScale > 1.5;
 
 /** A card of rows parted by hairlines. */
 export function RowGroup({ children }: PropsWithChildren) {
@@ -63,8 +61,12 @@ type LinkProps = Wording & TappableProps & { value?: string; icon?: IconName };
 
 /** A row that opens something or, with another icon than the chevron, does something. */
 export function LinkRow({ label, detail, tone, value, icon = "chevron-right", ...tappable }: LinkProps) {
+  const isHuge = useIsTextHuge();
   return (
-    <Tappable {...tappable} style={[styles.row, useIsTextHuge() && styles.tight]}>
+    <Tappable
+      {...tappable}
+      style={[styles.row, isHuge && (value ? styles.wrapped : icon === "chevron-right" && styles.tight)]}
+    >
       <RowWording label={label} detail={detail} tone={tone} />
       {value ? (
         <Copy kind="tag" tone="second" style={styles.value}>

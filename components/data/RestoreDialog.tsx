@@ -9,6 +9,7 @@ import { backupStrings } from "@/constants/strings/backup";
 import { storageStrings } from "@/constants/strings/storage";
 import { useStorageStatus } from "@/hooks/data/useStorageStatus";
 import { useFormat } from "@/hooks/useFormat";
+import { useIsTextHuge } from "@/hooks/useIsTextHuge";
 import { useAppSelector } from "@/hooks/useStore";
 import { useStrings } from "@/hooks/useStrings";
 import type { Backup } from "@/store/persistence/backupFile";
@@ -27,6 +28,7 @@ export function RestoreDialog({ backup, onConfirm, onCancel }: Props) {
   const names = useStrings(storageStrings).tables;
   const format = useFormat();
   const { keptBy } = useStorageStatus();
+  const nameStyle = useIsTextHuge() ? styles.nameAbove : styles.name;
   const here = useAppSelector(overviewOfState, shallowEqual);
   const inFile = overviewOfRows(backup.tables);
 
@@ -52,7 +54,7 @@ export function RestoreDialog({ backup, onConfirm, onCancel }: Props) {
       <Surface kind="sand" role="table" style={styles.table}>
         <View role="row" style={styles.row}>
           {[t.data, t.here, t.inFile].map((heading, index) => (
-            <Copy key={heading} role="columnheader" kind="tag" style={index ? styles.figure : styles.name}>
+            <Copy key={heading} role="columnheader" kind="tag" style={index ? styles.figure : nameStyle}>
               {heading}
             </Copy>
           ))}
@@ -65,7 +67,7 @@ export function RestoreDialog({ backup, onConfirm, onCancel }: Props) {
             aria-label={`${name}. ${t.here}, ${figures[0]}. ${t.inFile}, ${figures[1]}.`}
             style={styles.row}
           >
-            <Copy role="rowheader" kind="detail" tone="second" style={styles.name}>
+            <Copy role="rowheader" kind="detail" tone="second" style={nameStyle}>
               {name}
             </Copy>
             {figures.map((figure, index) => (
@@ -82,7 +84,8 @@ export function RestoreDialog({ backup, onConfirm, onCancel }: Props) {
 
 const styles = StyleSheet.create({
   table: { padding: space.md },
-  row: { flexDirection: "row", gap: space.xs },
+  row: { flexDirection: "row", flexWrap: "wrap", gap: space.xs },
   name: { flex: 4 },
+  nameAbove: { width: "100%" },
   figure: { flex: 3, textAlign: "right" },
 });

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
+import { BarText } from "@/components/BarText";
 import { Copy } from "@/components/Copy";
 import { Tappable } from "@/components/Tappable";
 import { radius, space } from "@/constants/layout";
@@ -20,7 +21,7 @@ export function RatingBar({ word, onRate }: { word: SavedWord; onRate: (rating: 
   const backgroundColor = usePalette().sand;
   const isLow = useIsLowWindow();
   return (
-    <>
+    <BarText>
       {!isLow && (
         <Copy kind="detail" tone="second" centered>
           {t.question}
@@ -46,7 +47,7 @@ export function RatingBar({ word, onRate }: { word: SavedWord; onRate: (rating: 
           );
         })}
       </View>
-    </>
+    </BarText>
   );
 }
 

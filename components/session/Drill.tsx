@@ -1,6 +1,7 @@
 import { Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { BarText } from "@/components/BarText";
 import { Copy } from "@/components/Copy";
 import { Page } from "@/components/Page";
 import { COLUMN_WIDTH, GUTTER } from "@/constants/layout";
@@ -52,9 +53,11 @@ export function Drill(props: SessionProps) {
       <View style={[styles.body, isLow && styles.beside]}>
         <View style={styles.stage}>
           <View style={styles.clock}>
-            <SessionClock runner={runner}>
-              <DrillPlace runner={runner} />
-            </SessionClock>
+            <BarText>
+              <SessionClock runner={runner}>
+                <DrillPlace runner={runner} />
+              </SessionClock>
+            </BarText>
           </View>
           {/* Keyboards and screen readers have the Pause button, and so get the word as plain text. */}
           <Pressable accessible={false} tabIndex={-1} onPress={toggle} style={styles.word}>

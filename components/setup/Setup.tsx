@@ -95,4 +95,4 @@ export function Setup({ mode, linked }: { mode: PracticeMode; linked?: SourceCho
   );
 }
 
-const styles = StyleSheet.create({ source: { gap: space.md } });
+const styles = StyleSheet.create({ source: { gap: space.lg } });

@@ -68,6 +68,13 @@ export function SourceCard({ choice: { source, from }, resumes, listens, repeats
 
 const styles = StyleSheet.create({
   card: { gap: 2 },
-  names: { minHeight: 56, flexDirection: "row", alignItems: "center", gap: space.sm },
-  name: { flex: 1 },
+  names: {
+    minHeight: 56,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "flex-end",
+    columnGap: space.sm,
+  },
+  name: { flexGrow: 1, flexShrink: 1 },
 });

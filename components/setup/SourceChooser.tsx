@@ -2,7 +2,9 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/Button";
+import { Section } from "@/components/Section";
 import { space } from "@/constants/layout";
+import { sessionStrings } from "@/constants/strings/session";
 import { setupStrings } from "@/constants/strings/setup";
 import { useStrings } from "@/hooks/useStrings";
 import type { PracticeMode, PracticeSource } from "@/types/practice";
@@ -25,6 +27,7 @@ export function SourceChooser({
   onPick: (source: PracticeSource) => void;
 }) {
   const t = useStrings(setupStrings);
+  const { chooseAnother } = useStrings(sessionStrings);
   const [open, setOpen] = useState<Kind>();
   const Picker = open && SOURCE_PICKERS[open];
   const close = () => setOpen(undefined);
@@ -35,19 +38,21 @@ export function SourceChooser({
   }
 
   return (
-    <View style={styles.kinds}>
-      {KINDS[mode].map((kind) => (
-        <Button
-          key={kind}
-          compact
-          kind="sand"
-          label={t.pickers[kind]}
-          onPress={() => setOpen(kind)}
-          style={styles.kind}
-        />
-      ))}
-      {Picker && <Picker onPick={pick} onClose={close} />}
-    </View>
+    <Section title={chooseAnother}>
+      <View style={styles.kinds}>
+        {KINDS[mode].map((kind) => (
+          <Button
+            key={kind}
+            compact
+            kind="sand"
+            label={t.pickers[kind]}
+            onPress={() => setOpen(kind)}
+            style={styles.kind}
+          />
+        ))}
+        {Picker && <Picker onPick={pick} onClose={close} />}
+      </View>
+    </Section>
   );
 }
 

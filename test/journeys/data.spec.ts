@@ -105,11 +105,11 @@ test("a full disk shows as not saved, and the change is written once there is ro
   await page.goto("/settings");
   await expect(page.getByTestId("backup-save")).toBeVisible();
   await devtools.send("Storage.overrideQuotaForOrigin", { origin: baseURL!, quotaSize: 1 });
-  await page.getByRole("radio", { name: "Dark" }).click();
+  await page.getByRole("switch", { name: "Transliteration" }).click();
   await expect(page.getByText("Latest changes not saved")).toBeVisible();
   await expectAccessible(page);
 
   await devtools.send("Storage.overrideQuotaForOrigin", { origin: baseURL! });
   await expect(page.getByText("Latest changes not saved")).toBeHidden();
-  expect(await browserRows(page, "preferences")).toMatchObject([{ theme: "dark" }]);
+  expect(await browserRows(page, "preferences")).toMatchObject([{ showTranslit: true }]);
 });

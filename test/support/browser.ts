@@ -51,11 +51,24 @@ export async function swipeLeft(page, locator) {
   await page.mouse.up();
 }
 
-/** Needs a running clock: axe uses timers. */
-export async function expectAccessible(page) {
-  const tags = ["wcag2a", "wcag2aa", "wcag21a", "wcag21aa", "wcag22aa"];
-  const { violations } = await new AxeBuilder({ page }).withTags(tags).analyze();
+async function expectNoViolation(axe) {
+  const { violations } = await axe.analyze();
   expect(
     violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`)),
   ).toEqual([]);
+}
+
+/** Checks WCAG 2.2 AA, then the contrast again in the dark theme. Needs a running clock: axe uses timers. */
+export async function expectAccessible(page) {
+  // The app has no frames, so axe can do without the second page that it opens to join their results.
+  const axe = () => new AxeBuilder({ page }).setLegacyMode();
+  await expectNoViolation(axe().withTags(["wcag2a", "wcag2aa", "wcag21a", "wcag21aa", "wcag22aa"]));
+
+  const body = page.locator("body");
+  const paper = await body.evaluate((element) => getComputedStyle(element).backgroundColor);
+  await page.emulateMedia({ colorScheme: "dark" });
+  await expect(body).not.toHaveCSS("background-color", paper);
+  await expectNoViolation(axe().withRules("color-contrast"));
+  await page.emulateMedia({ colorScheme: "light" });
+  await expect(body).toHaveCSS("background-color", paper);
 }
