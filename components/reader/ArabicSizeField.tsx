@@ -8,9 +8,7 @@ import { useArabicSize } from "@/hooks/quran/useArabicSize";
 import { useTextLoad } from "@/hooks/quran/useQuranText";
 import { usePreference } from "@/hooks/useStore";
 import { useStrings } from "@/hooks/useStrings";
-import { BASMALA } from "@/utils/quran/surahs";
-
-const SAMPLE = { ...BASMALA, wordIndex: 2 };
+import { SAMPLE_WORD } from "@/utils/quran/words";
 
 /** Sets the size of running Arabic. The sample's room is that of the largest, so the slider stays under the finger. */
 export function ArabicSizeField() {
@@ -31,7 +29,7 @@ export function ArabicSizeField() {
       <View aria-hidden style={[styles.sample, { height: largest * 2 }]}>
         {text && (
           <LoneWord
-            word={text.word(SAMPLE)}
+            word={text.word(SAMPLE_WORD)}
             size={size}
             style={[styles.word, { bottom: largest * 0.55 - size }]}
           />

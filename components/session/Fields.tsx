@@ -9,8 +9,9 @@ import { MINUTES_RANGE, PACE_RANGE } from "@/constants/limits";
 import { sessionStrings } from "@/constants/strings/session";
 import { useTextLoad } from "@/hooks/quran/useQuranText";
 import { useStrings } from "@/hooks/useStrings";
-import type { TashkeelLevel, WordPlace } from "@/types/quran";
+import type { TashkeelLevel } from "@/types/quran";
 import { TASHKEEL_LEVELS } from "@/utils/quran/tashkeel";
+import { SAMPLE_WORD } from "@/utils/quran/words";
 
 interface Props<Value> {
   value: Value;
@@ -37,12 +38,9 @@ export function TashkeelSegments(props: Props<TashkeelLevel>) {
   return <Segments label={t.tashkeel} options={options} {...props} />;
 }
 
-/** "Ar-Rahman", which everyone knows and which looks different at each level. */
-const PREVIEW_WORD: WordPlace = { surah: 1, ayah: 1, wordIndex: 2 };
-
 export function TashkeelField({ value, onChange }: Props<TashkeelLevel>) {
   const t = useStrings(sessionStrings);
-  const word = useTextLoad().text?.word(PREVIEW_WORD) ?? "";
+  const word = useTextLoad().text?.word(SAMPLE_WORD) ?? "";
   return (
     <View style={styles.field}>
       <Copy kind="label">{t.tashkeel}</Copy>

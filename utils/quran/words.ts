@@ -25,3 +25,6 @@ export function fromWordOffset(offset: number): WordPlace {
 
 /** "2:255:0" */
 export const formatWordPlace = (place: WordPlace) => `${formatPlace(place)}:${place.wordIndex}`;
+
+/** For previews: "Ar-Rahman", which everyone knows and which looks different at each tashkeel level. */
+export const SAMPLE_WORD: WordPlace = { surah: 1, ayah: 1, wordIndex: 2 };
