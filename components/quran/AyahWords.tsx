@@ -13,7 +13,7 @@ import { selectSavedIndexes } from "@/store/savedWords";
 import type { AyahPlace, TashkeelLevel, WordPlace } from "@/types/quran";
 import { formatPlace } from "@/utils/quran/places";
 
-import { WordBox } from "./WordBox";
+import { LitWord, WordBox } from "./WordBox";
 import { WordButtons } from "./WordButtons";
 import { WordLight } from "./WordLight";
 import { WordRows } from "./WordRows";
@@ -59,32 +59,33 @@ export function AyahWords(props: AyahWordsProps) {
 
   return (
     <View>
-      <WordRows
-        ref={rowsRef}
-        sentence={ayah.textFull}
-        size={size}
-        onLayout={measureLit}
-        accessibilityActions={onWordPress && [{ name: "listWords", label: t.listWords }]}
-        onAccessibilityAction={toggleList}
-      >
-        {ayah.hizb && <WordBox word={HIZB_SIGN} look={looks.sign} />}
-        {ayah.words.map((word, index) => (
-          <WordBox
-            key={index}
-            ref={index === litIndex ? litRef : undefined}
-            testID={index === litIndex ? "lit-word" : `word-${name}:${index}`}
-            word={word}
-            level={level}
-            index={index}
-            layer={ayah.words.length + 1 - index}
-            look={lookOf(index)}
-            onPress={onWordPress && press}
-            onLongPress={onLongPress}
-          />
-        ))}
-        {ayah.sajdah && <WordBox word={SAJDAH_SIGN} look={looks.sign} />}
-        {litBox && <WordLight box={litBox} />}
-      </WordRows>
+      {litBox && <WordLight box={litBox} />}
+      <LitWord value={isLit ? { index: litIndex, measured: litRef } : undefined}>
+        <WordRows
+          ref={rowsRef}
+          sentence={ayah.textFull}
+          size={size}
+          onLayout={measureLit}
+          accessibilityActions={onWordPress && [{ name: "listWords", label: t.listWords }]}
+          onAccessibilityAction={toggleList}
+        >
+          {ayah.hizb && <WordBox word={HIZB_SIGN} look={looks.sign} />}
+          {ayah.words.map((word, index) => (
+            <WordBox
+              key={index}
+              testID={`word-${name}:${index}`}
+              word={word}
+              level={level}
+              index={index}
+              layer={ayah.words.length + 1 - index}
+              look={lookOf(index)}
+              onPress={onWordPress && press}
+              onLongPress={onLongPress}
+            />
+          ))}
+          {ayah.sajdah && <WordBox word={SAJDAH_SIGN} look={looks.sign} />}
+        </WordRows>
+      </LitWord>
       {onWordPress && (
         <WordButtons ayah={ayah} isOpen={listed === name} onToggle={toggleList} onPress={press} />
       )}

@@ -1,4 +1,4 @@
-import { memo, type Ref } from "react";
+import { createContext, memo, use, type Ref } from "react";
 import { StyleSheet, Text, View } from "react-native";
 
 import type { WordLook } from "@/hooks/quran/useWordLooks";
@@ -8,7 +8,7 @@ import { atTashkeel } from "@/utils/quran/tashkeel";
 
 import { arabicFace } from "./ArabicLine";
 
-/** 2:282 has 128 words; the layers under them are for its signs and the light. */
+/** 2:282 has 128 words; the layers under them are for its signs. */
 const LAYERS = StyleSheet.create(
   Object.fromEntries(Array.from({ length: 130 }, (_, zIndex) => [zIndex, { zIndex }])),
 );
@@ -26,20 +26,28 @@ interface Props {
   testID?: string;
   onPress?: (index: number) => void;
   onLongPress?: () => void;
-  ref?: Ref<Text>;
+  testID?: string;
 }
 
-/** One Text and no hooks: a screen of ayahs holds hundreds of these. */
+/** Reaches the boxes past their rows: in a browser, redrawing a view that has a language redraws every text in it. */
+export const LitWord = createContext<{ index: number; measured: Ref<Text> } | undefined>(undefined);
+
+/** One Text and no state: a screen of ayahs holds hundreds of these. */
 export const WordBox = memo(function WordBox(props: Props) {
-  const { word, level = 1, index = 0, layer = 1, look, onPress, ...text } = props;
+  const { word, level = 1, index = 0, layer = 1, look, onPress, onLongPress } = props;
+  const lit = use(LitWord);
+  const isLit = lit?.index === props.index && lit !== undefined;
+  const testID = isLit ? "lit-word" : props.testID;
   const box = (
     <Text
-      {...text}
+      ref={isLit ? lit.measured : undefined}
+      testID={testID}
       accessible={false}
       importantForAccessibility="no"
       allowFontScaling={false}
       suppressHighlighting
       onPress={onPress && (() => onPress(index))}
+      onLongPress={onLongPress}
       style={[arabicFace, look.text, LAYERS[layer]]}
     >
       {padded(atTashkeel(word, level))}
@@ -49,7 +57,7 @@ export const WordBox = memo(function WordBox(props: Props) {
   // A text's own underline runs through the marks below the letters.
   return (
     <View style={LAYERS[layer]}>
-      <View testID={text.testID && `underline-${text.testID}`} style={look.underline} />
+      <View testID={testID && `underline-${testID}`} style={look.underline} />
       {box}
     </View>
   );
