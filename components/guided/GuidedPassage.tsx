@@ -3,6 +3,7 @@ import { useImperativeHandle, useState, type Ref } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 
 import { useFollowing } from "@/hooks/guided/useFollowing";
+import { useListOpening } from "@/hooks/quran/useListOpening";
 import type { SessionRunner } from "@/services/sessionRunner";
 import type { AyahSpan, WordPlace } from "@/types/quran";
 import { ayahsIn, formatPlace, toAyahIndex } from "@/utils/quran/places";
@@ -28,7 +29,7 @@ const SCROLL_KEYS = ["ArrowUp", "ArrowDown", "PageUp", "PageDown", "Home", "End"
 export function GuidedPassage({ runner, span, showsLight, onWordPress, ref }: Props) {
   const { listRef, follow, onLit, letGo, takeHold, onScroll } = useFollowing(runner, span.first);
   const [places] = useState(() => ayahsIn(span));
-  const [startIndex] = useState(() => toAyahIndex(runner.getRun().place) - toAyahIndex(span.first));
+  const opening = useListOpening(() => toAyahIndex(runner.getRun().place) - toAyahIndex(span.first));
   useImperativeHandle(ref, () => ({ takeHold }));
 
   // A browser's scroll view does not say who is scrolling it.
@@ -45,7 +46,7 @@ export function GuidedPassage({ runner, span, showsLight, onWordPress, ref }: Pr
         testID="guided-passage"
         data={places}
         keyExtractor={formatPlace}
-        initialScrollIndex={startIndex || undefined}
+        {...opening}
         renderItem={({ item }) => (
           <GuidedAyah
             runner={runner}

@@ -1,9 +1,9 @@
 import { FlashList } from "@shopify/flash-list";
-import { useEffect, useState } from "react";
 import { Platform, View } from "react-native";
 
 import { BasmalaHeading } from "@/components/quran/BasmalaHeading";
 import { space } from "@/constants/layout";
+import { useListOpening } from "@/hooks/quran/useListOpening";
 import { useKeeperUpdates } from "@/hooks/reader/useKeeperUpdates";
 import type { ListKeeper } from "@/hooks/reader/usePlaceKeeper";
 import { useIsCovered } from "@/hooks/useIsCovered";
@@ -20,17 +20,8 @@ interface Props extends AyahHandlers {
   sounding?: number;
 }
 
-const DRAW_AHEAD = 400;
-const FIRST_PAINT_MS = 120;
-
 function KeptList({ surah, keeper, sounding, onWordPress, onPlay, onMore }: Props) {
-  const [firstIndex] = useState(() => keeper.currentAyah() - 1);
-  // Rows off the screen wait until those on it are painted.
-  const [drawDistance, setDrawDistance] = useState(0);
-  useEffect(() => {
-    const timer = setTimeout(() => setDrawDistance(DRAW_AHEAD), FIRST_PAINT_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  const opening = useListOpening(() => keeper.currentAyah() - 1);
   useKeeperUpdates(keeper);
   const { attach, laidOut, scrolled, release } = keeper;
 
@@ -40,8 +31,7 @@ function KeptList({ surah, keeper, sounding, onWordPress, onPlay, onMore }: Prop
       testID="reader-list"
       data={ayahsIn(surahSpan(surah))}
       keyExtractor={formatPlace}
-      initialScrollIndex={firstIndex || undefined}
-      drawDistance={drawDistance}
+      {...opening}
       onCommitLayoutEffect={laidOut}
       onScroll={scrolled}
       {...(Platform.OS === "web"
