@@ -47,6 +47,8 @@ export interface Ayah extends BundledAyah {
 /** The whole text, in memory. Every place given to it must exist. */
 export interface QuranText {
   ayah(place: AyahPlace): Ayah;
+  /** Every ayah as one string, in the order of `ayahs`. */
+  lines(language: Language | "ar"): readonly string[];
   word(place: WordPlace): string;
   translation(place: AyahPlace, language: Language): string;
   transliteration(place: AyahPlace): string;

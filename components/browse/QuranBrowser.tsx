@@ -4,7 +4,9 @@ import { StyleSheet, View } from "react-native";
 import { GUTTER, space } from "@/constants/layout";
 import { browseStrings } from "@/constants/strings/browse";
 import { useOpenFirst } from "@/hooks/browse/useOpenFirst";
+import { useSearch } from "@/hooks/browse/useSearch";
 import { useStrings } from "@/hooks/useStrings";
+import { surahAt } from "@/utils/quran/surahs";
 
 import { Contents } from "./Contents";
 import { FindingList } from "./FindingList";
@@ -17,6 +19,9 @@ export function QuranBrowser() {
   // The key shows in the field first, and the search follows.
   const query = useDeferredValue(typed).trim();
   const openFirst = useOpenFirst(typed);
+  const search = useSearch();
+  // The first search joins the text and keys the surahs' names. This one does it while the keyboard rises.
+  const prepare = () => search(surahAt(1).nameAr);
 
   return (
     <>
@@ -27,6 +32,7 @@ export function QuranBrowser() {
           placeholder={t.searchHint}
           value={typed}
           onChangeText={setTyped}
+          onFocus={prepare}
           onSubmitEditing={openFirst}
         />
       </View>

@@ -1,10 +1,11 @@
-import type { Ayah, AyahPlace, BundledAyah, QuranText } from "@/types/quran";
+import type { Ayah, AyahPlace, BundledAyah, Language, QuranText } from "@/types/quran";
 import { toAyahIndex } from "./places";
 
 export function indexText(ayahs: readonly BundledAyah[]): QuranText {
   const bundledAt = (place: AyahPlace) => ayahs[toAyahIndex(place)];
   // Joined on first use, which halves the Arabic that ships, and kept so that React sees the same object.
   const joined = new Map<BundledAyah, Ayah>();
+  const lines: Partial<Record<Language | "ar", string[]>> = {};
 
   return {
     ayahs,
@@ -14,6 +15,10 @@ export function indexText(ayahs: readonly BundledAyah[]): QuranText {
       joined.set(bundled, ayah);
       return ayah;
     },
+    lines: (language) =>
+      (lines[language] ??= ayahs.map(({ words, translation }) =>
+        language === "ar" ? words.join(" ") : translation[language],
+      )),
     word: (place) => bundledAt(place).words[place.wordIndex],
     translation: (place, language) => bundledAt(place).translation[language],
     transliteration: (place) => bundledAt(place).transliteration,

@@ -63,24 +63,26 @@ export function findPassages(typed: string, text: QuranText, language: Language)
   const partial: PassageFinding[] = [];
   const apart: PassageFinding[] = [];
 
-  for (const ayah of text.ayahs) {
-    const line = source === "ar" ? text.ayah(ayah).textFull : ayah.translation[source];
+  // Every kind of match holds that word, so most ayahs are scanned only once.
+  const needed = separately[0] ?? phrase;
+  text.lines(source).forEach((line, index) => {
+    if (line.search(needed) < 0) return;
     const together = bestMatch(line, phrase, script);
     const hasEach =
       !together && words.length > 1 && separately.every((word) => bestMatch(line, word, script));
     const match = hasEach ? bestMatch(line, separately[0], script) : together;
-    if (!match) continue;
-    const place = { surah: ayah.surah, ayah: ayah.ayah };
+    if (!match) return;
+    const { surah, ayah } = text.ayahs[index];
     const group = hasEach ? apart : match.whole ? whole : partial;
     group.push({
       kind: "passage",
-      place,
+      place: { surah, ayah },
       source,
       line,
       start: match.start,
       end: match.end,
       isExact: group === whole,
     });
-  }
-  return [...whole, ...partial, ...apart];
+  });
+  return whole.concat(partial, apart);
 }
