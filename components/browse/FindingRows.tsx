@@ -7,30 +7,24 @@ import type { Finding } from "@/types/search";
 import { juzOf } from "@/utils/quran/juz";
 
 import { AyahFindingRow } from "./AyahFindingRow";
-import { JuzRow } from "./JuzRow";
-import { SurahRow } from "./SurahRow";
+import { IndexRow } from "./IndexRow";
 
-function FindingRow({ finding }: { finding: Finding }) {
-  const coverage = useCoverage();
-  const { surah } = finding.place;
-  const juz = juzOf(finding.place);
+function FindingRow({ finding, coverage }: { finding: Finding; coverage: ReturnType<typeof useCoverage> }) {
+  const { kind, place } = finding;
   const open = () => openFinding(finding);
-  switch (finding.kind) {
-    case "surah":
-      return <SurahRow surah={surah} percent={coverage.surahs[surah - 1].percent} onPress={open} />;
-    case "juz":
-      return <JuzRow juz={juz} percent={coverage.juz[juz - 1].percent} onPress={open} />;
-    default:
-      return <AyahFindingRow finding={finding} onPress={open} />;
-  }
+  if (kind === "ayah" || kind === "passage") return <AyahFindingRow finding={finding} onPress={open} />;
+  const number = kind === "juz" ? juzOf(place) : place.surah;
+  const { percent } = (kind === "juz" ? coverage.juz : coverage.surahs)[number - 1];
+  return <IndexRow kind={kind} number={number} percent={percent} onPress={open} />;
 }
 
 /** Places to open, under a heading that scrolls with them. */
 export function FindingRows({ rows, heading }: { rows: readonly Finding[]; heading: ReactElement }) {
+  const coverage = useCoverage();
   return (
     <FlatList
       data={rows}
-      renderItem={({ item }) => <FindingRow finding={item} />}
+      renderItem={({ item }) => <FindingRow finding={item} coverage={coverage} />}
       ListHeaderComponent={heading}
       initialNumToRender={rows[0]?.kind === "passage" ? 3 : 9}
       maxToRenderPerBatch={5}

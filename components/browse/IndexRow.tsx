@@ -6,23 +6,37 @@ import { Rail } from "@/components/Rail";
 import { Tappable } from "@/components/Tappable";
 import { GUTTER, radius, space } from "@/constants/layout";
 import { browseStrings } from "@/constants/strings/browse";
+import { quranStrings } from "@/constants/strings/quran";
+import { useSurahSummary } from "@/hooks/reader/useSurahSummary";
 import { useFormat } from "@/hooks/useFormat";
 import { usePalette } from "@/hooks/usePalette";
 import { useStrings } from "@/hooks/useStrings";
+import { juzSpan } from "@/utils/quran/juz";
+import { formatNamedPlace, formatPlace } from "@/utils/quran/places";
+import { surahAt, surahSpan } from "@/utils/quran/surahs";
 
 interface Props {
+  kind: "surah" | "juz";
   number: number;
-  title: string;
-  detail: string;
-  /** Whose Arabic name stands on the right. */
-  surah: number;
   /** How much of it has been read. */
   percent?: number;
   onPress: () => void;
 }
 
+/** A row's words, and the surah whose Arabic name stands on its right. */
+function useWording(kind: Props["kind"], number: number) {
+  const t = useStrings(quranStrings);
+  const { first, last } = kind === "juz" ? juzSpan(number) : surahSpan(number);
+  const { surah } = first;
+  const summary = useSurahSummary(surah);
+  return kind === "juz"
+    ? { surah, title: t.juz(number), detail: `${formatNamedPlace(first)} – ${formatPlace(last)}` }
+    : { surah, title: surahAt(surah).nameTranslit, detail: summary };
+}
+
 /** A row of the Quran's table of contents, over a hairline. It brings its own gutters. */
-export function IndexRow({ number, title, detail, surah, percent, onPress }: Props) {
+export function IndexRow({ kind, number, percent, onPress }: Props) {
+  const { surah, title, detail } = useWording(kind, number);
   const t = useStrings(browseStrings);
   const format = useFormat();
   const palette = usePalette();

@@ -1,7 +1,7 @@
 import { FlashList } from "@shopify/flash-list";
 import { StyleSheet, View } from "react-native";
 
-import { SurahRow } from "@/components/browse/SurahRow";
+import { IndexRow } from "@/components/browse/IndexRow";
 import { Copy } from "@/components/Copy";
 import { FinishedKhatams } from "@/components/progress/FinishedKhatams";
 import { Ring } from "@/components/Ring";
@@ -21,7 +21,12 @@ export function SurahShares() {
     <FlashList
       data={surahs}
       renderItem={({ item: { percent, resumeAt } }) => (
-        <SurahRow surah={resumeAt.surah} percent={percent} onPress={() => openReader(resumeAt)} />
+        <IndexRow
+          kind="surah"
+          number={resumeAt.surah}
+          percent={percent}
+          onPress={() => openReader(resumeAt)}
+        />
       )}
       ListHeaderComponent={
         <View style={styles.header}>

@@ -1,8 +1,8 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { IndexRow } from "@/components/browse/IndexRow";
 import { SearchField } from "@/components/browse/SearchField";
-import { SurahRow } from "@/components/browse/SurahRow";
 import { Guidance } from "@/components/Guidance";
 import { PickList } from "@/components/PickList";
 import { Sheet } from "@/components/Sheet";
@@ -36,7 +36,7 @@ export function SurahPicker({ onPick, onClose }: { onPick: (surah: number) => vo
         items={surahs}
         keyOf={({ number }) => String(number)}
         empty={<Guidance icon="search" title={t.noSurah} detail={t.noSurahDetail} />}
-        renderRow={(surah) => <SurahRow surah={surah.number} onPress={() => pick(surah)} />}
+        renderRow={(surah) => <IndexRow kind="surah" number={surah.number} onPress={() => pick(surah)} />}
       />
     </Sheet>
   );

@@ -1,4 +1,4 @@
-import { JuzRow } from "@/components/browse/JuzRow";
+import { IndexRow } from "@/components/browse/IndexRow";
 import { Copy } from "@/components/Copy";
 import { Guidance } from "@/components/Guidance";
 import { PickList, PickRow } from "@/components/PickList";
@@ -35,7 +35,7 @@ function JuzSources({ onPick, onClose }: Props) {
       <PickList
         items={JUZ_NUMBERS}
         keyOf={String}
-        renderRow={(juz) => <JuzRow juz={juz} onPress={() => onPick({ type: "juz", juz })} />}
+        renderRow={(juz) => <IndexRow kind="juz" number={juz} onPress={() => onPick({ type: "juz", juz })} />}
       />
     </Sheet>
   );
