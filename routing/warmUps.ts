@@ -4,6 +4,8 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import Animated from "react-native-reanimated";
 import Svg from "react-native-svg";
 
+import { readingWarmUps } from "./readingWarmUps";
+
 /** A module runs at its first use. Each of these uses a large one, so that idle time pays for it and no tap does. */
 export const warmUps = [
   () => FlashList,
@@ -11,4 +13,5 @@ export const warmUps = [
   () => Animated.View,
   () => GestureHandlerRootView,
   () => BottomSheet,
+  ...readingWarmUps,
 ];
