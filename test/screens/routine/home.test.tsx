@@ -1,4 +1,4 @@
-import { screen } from "expo-router/testing-library";
+import { fireEvent, screen } from "expo-router/testing-library";
 
 import { press } from "@/test/screens/session/steps";
 import { sessionAt, wordDueAt } from "@/test/support/learnerRows";
@@ -33,7 +33,9 @@ test.each([
     positions: [{ mode: "guided", ...position, updatedAt: new Date(MORNING).toISOString() }],
   });
   expect(screen.getByTestId("continue")).toHaveTextContent(/112:3/);
-  await press(name);
+  // On iOS the Read tab is a button too.
+  fireEvent.press(screen.getAllByRole("button", { name })[0]);
+  await pass();
   expect(app.getPathnameWithParams()).toBe(link);
 });
 
