@@ -92,5 +92,5 @@ const styles = StyleSheet.create({
   headline: { marginTop: -space.lg },
   context: { gap: space.sm },
   card: { padding: 0, overflow: "hidden" },
-  ayah: { paddingHorizontal: space.md, paddingBottom: space.sm },
+  ayah: { paddingHorizontal: space.md, paddingVertical: space.sm },
 });
