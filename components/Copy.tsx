@@ -3,7 +3,7 @@ import { StyleSheet, Text, type TextProps } from "react-native";
 
 import type { Tone } from "@/constants/colors";
 import { typeScale } from "@/constants/type";
-import { usePalette } from "@/hooks/usePalette";
+import { useTextTone } from "@/hooks/useTextTone";
 
 import { LargestTextScale } from "./BarText";
 
@@ -20,13 +20,13 @@ interface Props extends TextProps {
 
 /** Latin text in one of the app's type styles. */
 export function Copy({ kind = "body", tone = "text", centered, tabular, style, ...text }: Props) {
-  const color = usePalette()[tone];
+  const color = useTextTone(tone);
   const largestScale = Math.min(use(LargestTextScale), 1 + MOST_GROWTH / typeScale[kind].fontSize);
   return (
     <Text
       maxFontSizeMultiplier={largestScale}
       {...text}
-      style={[styles[kind], centered && styles.centered, tabular && styles.tabular, { color }, style]}
+      style={[styles[kind], centered && styles.centered, tabular && styles.tabular, color, style]}
     />
   );
 }
