@@ -3,7 +3,7 @@ import fc from "fast-check";
 import { bookmarkAt } from "@/test/support/bookmarkRows";
 import { button, expect, test } from "@/test/support/browser";
 import { seedBrowser } from "@/test/support/browserData";
-import { ayah, expectAtTop, scrollDownTo, storedPlaces } from "@/test/support/readerPage";
+import { ayah, expectAtTop, expectFilledUnder, scrollDownTo, storedPlaces } from "@/test/support/readerPage";
 import { AYAH_COUNT, formatPlace, fromAyahIndex } from "@/utils/quran/places";
 import { SURAHS } from "@/utils/quran/surahs";
 
@@ -14,6 +14,7 @@ async function openEach(page, places: string[]) {
     await page.getByTestId("search").fill(place);
     await page.keyboard.press("Enter");
     await expectAtTop(page, place);
+    await expectFilledUnder(page, place);
     await page.goBack();
   }
 }
@@ -33,6 +34,15 @@ for (const arabicSize of [20, 48]) {
     await openEach(page, [...indexes.map((index) => formatPlace(fromAyahIndex(index))), "2:282", "2:283"]);
   });
 }
+
+test("Guided Reading fills the screen under the ayah that it starts at", async ({ page }) => {
+  for (const place of ["2:200", "26:100"]) {
+    await page.goto(`/session/guided?source=surah:${parseInt(place)}&from=${place}&wpm=40&minutes=5&audio=0`);
+    await button(page, "Pause").click();
+    await expect(page.getByTestId("lit-word")).toBeInViewport();
+    await expectFilledUnder(page, place, "guided-passage");
+  }
+});
 
 test("leaving at 2:200, a reload opens 2:200, and so does Continue after each of three relaunches", async ({
   page,
@@ -114,6 +124,7 @@ test("a link to another ayah keeps the earlier place, through a reload, until th
   await expect.poll(() => storedPlaces(page, "positions")).toEqual(["2:50"]);
   await page.goto("/reader/2?ayah=200");
   await expectAtTop(page, "2:200");
+  await expectFilledUnder(page, "2:200");
   await page.reload();
   await expectAtTop(page, "2:200");
   await expect(button(page, "Continue from 2:50")).toBeVisible();

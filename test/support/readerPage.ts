@@ -1,6 +1,7 @@
 import { expect } from "@/test/support/browser";
 import { browserRows } from "@/test/support/browserData";
 import { formatPlace } from "@/utils/quran/places";
+import { surahAt } from "@/utils/quran/surahs";
 
 export const ayah = (page, place: string) => page.getByTestId(`ayah-${place}`);
 
@@ -21,6 +22,26 @@ export async function expectAtTop(page, place: string) {
       return isAtAnEnd && before > 0 ? 0 : Math.abs(before);
     });
   await expect.poll(gap, { message: `${place} is at the top` }).toBeLessThanOrEqual(2);
+}
+
+/** Waits until ayahs follow this one without a gap, to the foot of the list or the surah's end. */
+export async function expectFilledUnder(page, place: string, listId = "reader-list") {
+  const [surah, first] = place.split(":").map(Number);
+  const isFilled = () =>
+    page.getByTestId(listId).evaluate(
+      (list, { surah, first, last }) => {
+        const boxOf = (number) =>
+          list.querySelector(`[data-testid="ayah-${surah}:${number}"]`)?.getBoundingClientRect();
+        for (let number = first; number < last; number++) {
+          const [box, next] = [boxOf(number), boxOf(number + 1)];
+          if (box?.bottom >= list.getBoundingClientRect().bottom) return true;
+          if (!box || !next || Math.abs(next.top - box.bottom) > 2) return false;
+        }
+        return true;
+      },
+      { surah, first, last: surahAt(surah).ayahCount },
+    );
+  await expect.poll(isFilled, { message: `the screen is filled under ${place}` }).toBe(true);
 }
 
 /** Turns the wheel until the ayah is at the top. */
