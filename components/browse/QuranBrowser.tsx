@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from "react";
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { GUTTER, space } from "@/constants/layout";
@@ -16,8 +16,7 @@ import { SearchField } from "./SearchField";
 export function QuranBrowser() {
   const t = useStrings(browseStrings);
   const [typed, setTyped] = useState("");
-  // The key shows in the field first, and the search follows.
-  const query = useDeferredValue(typed).trim();
+  const query = typed.trim();
   const openFirst = useOpenFirst(typed);
   const search = useSearch();
   // The first search joins the text and keys the surahs' names. This one does it while the keyboard rises.

@@ -30,6 +30,9 @@ const LATIN: Script = {
   joinsPrefixes: false,
 };
 
+/** It opens so many words that a scan for what follows it is three times as fast. */
+const ARTICLE = /^ال(?=.)/;
+
 /** The first match made of whole words, or failing that the first made of parts of words. */
 function bestMatch(line: string, pattern: RegExp, { letter, joinsPrefixes }: Script) {
   let best: { start: number; end: number; whole: boolean } | undefined;
@@ -56,17 +59,16 @@ export function findPassages(typed: string, text: QuranText, language: Language)
   if (!phrase || words.join("").replace(/\d/g, "").length < script.shortestQuery) return [];
 
   // The longest word is likely the rarest, and so rules an ayah out soonest.
-  const separately = [...new Set(words)]
-    .sort((a, b) => b.length - a.length)
-    .flatMap((word) => (words.length > 1 && script.patternOf(word, "g")) || []);
+  const byLength = [...new Set(words)].sort((a, b) => b.length - a.length);
+  const stem = byLength[0].replace(ARTICLE, "");
+  const needed = stem === words.join(" ") ? undefined : script.patternOf(stem);
+  const separately = byLength.flatMap((word) => (words.length > 1 && script.patternOf(word, "g")) || []);
   const whole: PassageFinding[] = [];
   const partial: PassageFinding[] = [];
   const apart: PassageFinding[] = [];
 
-  // Every kind of match holds that word, so most ayahs are scanned only once.
-  const needed = separately[0] ?? phrase;
   text.lines(source).forEach((line, index) => {
-    if (line.search(needed) < 0) return;
+    if (needed && !needed.test(line)) return;
     const together = bestMatch(line, phrase, script);
     const hasEach =
       !together && words.length > 1 && separately.every((word) => bestMatch(line, word, script));
