@@ -7,7 +7,8 @@ import { serveExport } from "@/scripts/browser/serve";
 /** Every journey runs on the export in dist/, and fails on an uncaught error or a call to any other address. */
 export const test = base.extend({
   site: [
-    async ({}, provide) => {
+    // Playwright requires a destructured first argument.
+    async ({ browserName: _ }, provide) => {
       const site = await serveExport("dist");
       await provide(site);
       site.close();
