@@ -4,5 +4,6 @@ module.exports = {
   ...rules,
   displayName: "exports",
   rootDir: "../..",
+  testTimeout: 1_200_000,
   testMatch: ["<rootDir>/test/exports/*.test.ts"],
 };

@@ -33,12 +33,10 @@ test("a backup goes to the share sheet as a file, a chosen file is read, and cle
 
   const picked = new File(Paths.cache, "picked.txt");
   picked.write("in");
-  jest
-    .mocked(getDocumentAsync)
-    .mockResolvedValue({
-      canceled: false,
-      assets: [{ uri: picked.uri, name: picked.name, lastModified: 0 }],
-    });
+  jest.mocked(getDocumentAsync).mockResolvedValue({
+    canceled: false,
+    assets: [{ uri: picked.uri, name: picked.name, lastModified: 0 }],
+  });
   const chosen = await storage.backupFiles.choose();
   expect([chosen?.bytes, await chosen?.text()]).toEqual([2, "in"]);
 
