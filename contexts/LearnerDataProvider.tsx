@@ -2,6 +2,7 @@ import { createContext, type PropsWithChildren, use, useEffect, useState } from 
 import { Provider } from "react-redux";
 
 import { useServices } from "@/contexts/ServicesContext";
+import { afterFrameOrOnLeaving } from "@/services/appPresence";
 import { createLearnerData, type LearnerData } from "@/store/persistence";
 
 const LearnerDataContext = createContext<LearnerData | null>(null);
@@ -15,6 +16,7 @@ export function LearnerDataProvider({ children }: PropsWithChildren) {
       clock,
       language: locale,
       clearElsewhere: () => [audio.files.clear(), reminders?.cancelAll()],
+      afterFrame: afterFrameOrOnLeaving,
     }),
   );
   useEffect(() => {

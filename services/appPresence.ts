@@ -18,3 +18,18 @@ export function watchReturning(onReturn: () => void) {
 }
 
 export const isAway = () => AppState.currentState === "background" || AppState.currentState === "inactive";
+
+/** Runs work once the next frame is drawn. An app that is left draws none, so the work then runs at once. */
+export function afterFrameOrOnLeaving(work: () => void) {
+  if (isAway()) return work();
+  let isDone = false;
+  const stopWatching = watchLeaving(run);
+  requestAnimationFrame(() => setTimeout(run, 0));
+
+  function run() {
+    if (isDone) return;
+    isDone = true;
+    stopWatching();
+    work();
+  }
+}

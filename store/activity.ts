@@ -1,16 +1,29 @@
 import { createSelector } from "@reduxjs/toolkit";
 
-import { addToTallies } from "@/store/pagedTable";
+import { addToTallies, type DayTallies } from "@/store/pagedTable";
 import { isPaced, tallySession } from "@/store/sessions";
 import type { RootState } from "@/store/tables";
 import type { LocalDate } from "@/utils/localDate";
 
 const RECENT_REVIEWS = 20;
 
-const selectSessionDays = createSelector([(state: RootState) => state.sessions], ({ rows, sealed }) =>
-  Object.entries(addToTallies(sealed.days, rows, tallySession)).map(
-    ([date, [sessions, words, pacedWords, paceSum]]) => ({ date, sessions, words, pacedWords, paceSum }),
-  ),
+const listDays = (tallies: DayTallies) =>
+  Object.keys(tallies).map((date) => {
+    const [sessions, words, pacedWords, paceSum] = tallies[date];
+    return { date, sessions, words, pacedWords, paceSum };
+  });
+
+const selectSealedDays = createSelector([(state: RootState) => state.sessions.sealed.days], listDays);
+
+/** Only the days that have an unsealed session are counted again. */
+const selectSessionDays = createSelector(
+  [(state: RootState) => state.sessions, selectSealedDays],
+  ({ rows, sealed }, sealedDays) => {
+    const before = Object.fromEntries(rows.map(({ localDate }) => [localDate, sealed.days[localDate] ?? []]));
+    return sealedDays
+      .filter(({ date }) => !before[date])
+      .concat(listDays(addToTallies(before, rows, tallySession)));
+  },
 );
 
 /** As text, so that another rating or checkpoint on a day already counted changes nothing downstream. */
@@ -24,14 +37,10 @@ const selectUnsealedDays = createSelector(
 
 /** The days with a review, or a session of at least one word. */
 export const selectActiveDays = createSelector(
-  [
-    (state: RootState) => state.sessions.sealed.days,
-    (state: RootState) => state.reviewEvents.sealed.days,
-    selectUnsealedDays,
-  ],
+  [selectSealedDays, (state: RootState) => state.reviewEvents.sealed.days, selectUnsealedDays],
   (sessionDays, reviewDays, unsealed): ReadonlySet<LocalDate> =>
     new Set([
-      ...Object.entries(sessionDays).flatMap(([date, [, words]]) => (words > 0 ? date : [])),
+      ...sessionDays.filter(({ words }) => words > 0).map(({ date }) => date),
       ...Object.keys(reviewDays),
       ...(unsealed ? unsealed.split(",") : []),
     ]),

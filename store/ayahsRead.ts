@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+import { createSlice, freeze, type PayloadAction } from "@reduxjs/toolkit";
 
 import { newKhatamBegun } from "@/store/khatams";
 import { plainRows } from "@/store/rows";
@@ -19,7 +19,7 @@ export const ayahsReadSlice = createSlice({
         const rows = plainRows(draft);
         const unread = new Map(payload.map((row) => [toAyahIndex(row), row]));
         rows.forEach((row) => unread.delete(toAyahIndex(row)));
-        return unread.size > 0 ? [...rows, ...unread.values()] : rows;
+        return unread.size > 0 ? freeze([...rows, ...unread.values()]) : rows;
       },
     },
     surahMarkedUnread: (rows, { payload }: PayloadAction<number>) =>

@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
-import { emptyPagedTable } from "@/store/pagedTable";
-import { newRowId, plainRows } from "@/store/rows";
+import { emptyPagedTable, withRows } from "@/store/pagedTable";
+import { newRowId } from "@/store/rows";
 import type { ReviewEvent, SavedWord } from "@/types/learner";
 import { toInstant, toLocalDate } from "@/utils/localDate";
 import { nextSchedule, type Rating } from "@/utils/schedule";
@@ -32,13 +32,11 @@ export const reviewEventsSlice = createSlice({
           },
         },
       }),
-      reducer(table, { payload }: PayloadAction<RatingChange>) {
-        table.rows = [...plainRows(table.rows), payload.event];
-      },
+      reducer: (table, { payload }: PayloadAction<RatingChange>) =>
+        withRows(table, (rows) => [...rows, payload.event]),
     },
-    ratingUndone(table, { payload }: PayloadAction<RatingChange>) {
-      table.rows = plainRows(table.rows).filter(({ id }) => id !== payload.event.id);
-    },
+    ratingUndone: (table, { payload }: PayloadAction<RatingChange>) =>
+      withRows(table, (rows) => rows.filter(({ id }) => id !== payload.event.id)),
   },
 });
 

@@ -1,4 +1,4 @@
-import { createSelector, createSlice, type PayloadAction } from "@reduxjs/toolkit";
+import { createSelector, createSlice, freeze, type PayloadAction } from "@reduxjs/toolkit";
 
 import { MAX_SAVED_WORDS } from "@/constants/limits";
 import { ratingUndone, wordRated } from "@/store/reviewEvents";
@@ -6,14 +6,16 @@ import { newRowId, plainRows } from "@/store/rows";
 import type { SavedWord } from "@/types/learner";
 import type { AyahPlace, WordPlace } from "@/types/quran";
 import { toInstant } from "@/utils/localDate";
-import { sameWord, toAyahIndex } from "@/utils/quran/places";
+import { sameWord } from "@/utils/quran/places";
 import { firstSchedule } from "@/utils/schedule";
 
 const withWord = (words: SavedWord[], added: SavedWord) =>
-  words.length >= MAX_SAVED_WORDS || words.some((word) => sameWord(word, added)) ? words : [...words, added];
+  words.length >= MAX_SAVED_WORDS || words.some((word) => sameWord(word, added))
+    ? words
+    : freeze([...words, added]);
 
 const replacing = (words: SavedWord[], changed: SavedWord) =>
-  words.map((word) => (word.id === changed.id ? changed : word));
+  freeze(words.map((word) => (word.id === changed.id ? changed : word)));
 
 export const savedWordsSlice = createSlice({
   name: "savedWords",
@@ -34,7 +36,7 @@ export const savedWordsSlice = createSlice({
       reducer: (words, { payload }: PayloadAction<SavedWord>) => withWord(plainRows(words), payload),
     },
     wordRemoved: (words, { payload }: PayloadAction<WordPlace>) =>
-      plainRows(words).filter((word) => !sameWord(word, payload)),
+      freeze(plainRows(words).filter((word) => !sameWord(word, payload))),
     wordPutBack: (words, { payload }: PayloadAction<SavedWord>) => withWord(plainRows(words), payload),
   },
   extraReducers: (builder) =>
@@ -51,17 +53,13 @@ export const savedWordsSlice = createSlice({
 export const { wordSaved, wordRemoved, wordPutBack } = savedWordsSlice.actions;
 export const { selectSavedWords, selectSavedWordAt, selectSavedWordsFull } = savedWordsSlice.selectors;
 
-const NO_INDEXES: readonly number[] = [];
-
-const selectIndexesByAyah = createSelector([selectSavedWords], (words) => {
-  const byAyah = new Map<number, readonly number[]>();
-  for (const word of words) {
-    const ayahIndex = toAyahIndex(word);
-    byAyah.set(ayahIndex, [...(byAyah.get(ayahIndex) ?? []), word.wordIndex]);
-  }
-  return byAyah;
-});
+const selectSavedInSurah = createSelector(
+  [selectSavedWords, (_: unknown, surah: number) => surah],
+  (words, surah) => words.filter((word) => word.surah === surah),
+);
 
 /** The saved words of one ayah. With `shallowEqual`, saving a word elsewhere redraws nothing. */
-export const selectSavedIndexes = (state: { savedWords: SavedWord[] }, place: AyahPlace) =>
-  selectIndexesByAyah(state).get(toAyahIndex(place)) ?? NO_INDEXES;
+export const selectSavedIndexes = (state: { savedWords: SavedWord[] }, { surah, ayah }: AyahPlace) =>
+  selectSavedInSurah(state, surah)
+    .filter((word) => word.ayah === ayah)
+    .map(({ wordIndex }) => wordIndex);

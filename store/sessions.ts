@@ -1,7 +1,6 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
-import { emptyPagedTable } from "@/store/pagedTable";
-import { plainRows } from "@/store/rows";
+import { emptyPagedTable, withRows } from "@/store/pagedTable";
 import type { Session } from "@/types/learner";
 
 export const sessionsSlice = createSlice({
@@ -9,9 +8,8 @@ export const sessionsSlice = createSlice({
   initialState: emptyPagedTable<Session>(),
   reducers: {
     /** Adds the session, or replaces its last checkpoint. */
-    sessionRecorded(table, { payload }: PayloadAction<Session>) {
-      table.rows = [...plainRows(table.rows).filter(({ id }) => id !== payload.id), payload];
-    },
+    sessionRecorded: (table, { payload }: PayloadAction<Session>) =>
+      withRows(table, (rows) => [...rows.filter(({ id }) => id !== payload.id), payload]),
   },
 });
 

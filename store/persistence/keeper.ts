@@ -18,10 +18,12 @@ export interface KeeperOptions {
   language: Language;
   /** What Reset deletes outside storage. */
   clearElsewhere: () => (Promise<unknown> | undefined)[];
+  /** Puts off a large write until the change is on screen, or the learner leaves. */
+  afterFrame: (write: () => void) => void;
 }
 
 /** Loads the store, and keeps storage in step with it. All work on storage takes its turn here. */
-export function createKeeper({ storage, language, clearElsewhere }: KeeperOptions) {
+export function createKeeper({ storage, language, clearElsewhere, afterFrame }: KeeperOptions) {
   const { keyValues, snapshots } = storage;
   const store = createAppStore(language);
   const status = createStatus();
@@ -98,7 +100,7 @@ export function createKeeper({ storage, language, clearElsewhere }: KeeperOption
 
     /** Saves every change until the returned function is called. */
     watch() {
-      const unsubscribe = store.subscribe(save);
+      const unsubscribe = store.subscribe(() => (saver.hasLargeChanges() ? afterFrame(save) : save()));
       return () => {
         unsubscribe();
         void inTurn(async () => clearTimeout(retry));

@@ -6,6 +6,9 @@ import type { Shelves } from "./shelves";
 import { toContent } from "./tableRows";
 import { encodeTable } from "./tableText";
 
+/** From about this size, writing a table takes a slow phone a noticeable part of a frame. */
+const LARGE_TABLE_ROWS = 500;
+
 /** Knows what storage holds, and writes the tables that differ from it. */
 export function createSaver(store: AppStore) {
   const stored: RootState = { ...store.getState() };
@@ -21,7 +24,8 @@ export function createSaver(store: AppStore) {
   }
 
   async function saveTable(shelves: Shelves, table: TableName) {
-    if (isPaged(table)) await sealPages(shelves, table);
+    // With nothing to seal there is no wait, so the tables of one change go to storage together.
+    if (isPaged(table) && fullPage(store.getState()[table])) await sealPages(shelves, table);
     const state = store.getState()[table];
     await shelfFor(shelves, table).set(table, encodeTable(toContent(table, state)));
     Object.assign(stored, { [table]: state });
@@ -29,6 +33,10 @@ export function createSaver(store: AppStore) {
 
   return {
     hasChanges: () => changedTables().length > 0,
+    hasLargeChanges: () =>
+      changedTables().some(
+        (table) => toContent(table, store.getState()[table]).rows.length >= LARGE_TABLE_ROWS,
+      ),
 
     /** Puts tables that were just read into the store, without writing them back. */
     adopt(loaded: Partial<RootState>) {

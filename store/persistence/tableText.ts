@@ -1,3 +1,4 @@
+import { weakMapMemoize } from "@reduxjs/toolkit";
 import * as z from "zod/mini";
 
 import type { TableName } from "@/store/tables";
@@ -7,8 +8,12 @@ import { parseJson, salvageFields, salvageObjects } from "./salvage";
 import { StorageFault } from "./status";
 import { checkRow, rulesOf, type TableContent, uniqueRows } from "./tableRows";
 
+/** Years of daily sums take longer to write out than the rows, and change only when a page is sealed. */
+const sealedField = weakMapMemoize((sealed: object) => `,"sealed":${JSON.stringify(sealed)}`);
+
+/** The store's lists are frozen, and a plain copy of one is written out in half the time. */
 export const encodeTable = ({ rows, sealed }: TableContent) =>
-  JSON.stringify({ version: FORMAT_VERSION, rows, sealed });
+  `{"version":${FORMAT_VERSION},"rows":${JSON.stringify([...rows])}${sealed ? sealedField(sealed) : ""}}`;
 
 /** For text that does not parse. */
 const versionIn = (text: string) => Number(/^\{"version":(\d+)[,}]/.exec(text)?.[1] ?? FORMAT_VERSION);

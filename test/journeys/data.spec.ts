@@ -3,6 +3,7 @@ import { readFile } from "node:fs/promises";
 import type { Page } from "@playwright/test";
 
 import { encodeBackup } from "@/store/persistence/backupFile";
+import { toInstant } from "@/utils/localDate";
 import { button, expect, expectAccessible, test } from "@/test/support/browser";
 import {
   browserKeys,
@@ -82,6 +83,21 @@ test("a second tab waits, then opens on what the first one saved", async ({ page
   await page.getByRole("radio", { name: "Dark" }).click();
   await page.close();
   await expect(second.getByRole("radio", { name: "Dark" })).toBeChecked();
+});
+
+test("a rating among thousands of words outlives a tab that is closed at once", async ({ page, context }) => {
+  const savedWords = learnerOf(1500).savedWords.map((word) => ({ ...word, dueAt: toInstant(0) }));
+  await seedBrowser(page, { savedWords });
+  const closing = await context.newPage();
+  await closing.goto("/review");
+  await button(closing, "Familiar").focus();
+  // With no further frame, only the closing can start the write.
+  await closing.evaluate("void (window.requestAnimationFrame = () => 0)");
+  await closing.keyboard.press("Enter");
+  await closing.close();
+
+  await expect.poll(() => browserRows(page, "reviewEvents")).toHaveLength(1);
+  expect((await browserRows(page, "savedWords"))[0].reps).toBe(savedWords[0].reps + 1);
 });
 
 test("a half-written table keeps its whole rows, and the learner is told once", async ({ page }) => {

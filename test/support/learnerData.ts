@@ -11,7 +11,13 @@ export const learnerOf = (days: number) => heavyLearner(bundledText, days / 365,
 /** What the app does with its data at launch, without any screen. */
 export async function launchData(storage: StorageDevices, now = NOW) {
   const clock = { now: () => now, monotonic: () => 0 };
-  const data = createLearnerData({ storage, clock, language: "en", clearElsewhere: () => [] });
+  const data = createLearnerData({
+    storage,
+    clock,
+    language: "en",
+    clearElsewhere: () => [],
+    afterFrame: (write) => write(),
+  });
   data.watch();
   await data.open();
   return data;
