@@ -22,7 +22,7 @@ export function BookmarkRow(props: { bookmark: Bookmark; onEditNote: (bookmark: 
   const { remove } = useBookmarking();
   const name = formatPlace(bookmark);
   return (
-    <SwipeRow onRemove={() => remove(bookmark)}>
+    <SwipeRow id={name} onRemove={() => remove(bookmark)}>
       <Tappable
         testID={`bookmark-${name}`}
         onPress={() => openReader(bookmark)}

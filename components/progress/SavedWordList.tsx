@@ -1,5 +1,5 @@
-import { FlashList } from "@shopify/flash-list";
-import { useDeferredValue, useState } from "react";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { useDeferredValue, useRef, useState } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 
@@ -15,7 +15,10 @@ import { GUTTER, space } from "@/constants/layout";
 import { progressStrings } from "@/constants/strings/progress";
 import { useSavedWords } from "@/hooks/review/useSavedWords";
 import { useFormat } from "@/hooks/useFormat";
+import { useAppSelector } from "@/hooks/useStore";
 import { useStrings } from "@/hooks/useStrings";
+import { selectSavedWords } from "@/store/savedWords";
+import type { SavedWord } from "@/types/learner";
 import type { WordPlace } from "@/types/quran";
 import { matchSavedWords } from "@/utils/search/savedWords";
 
@@ -26,6 +29,13 @@ function SearchableWords({ onOpen }: { onOpen: (place: WordPlace) => void }) {
   const [typed, setTyped] = useState("");
   const query = useDeferredValue(typed);
   const newestFirst = [...matchSavedWords(words, query)].reverse();
+  const list = useRef<FlashListRef<SavedWord>>(null);
+
+  function search(text: string) {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+    setTyped(text);
+  }
+
   return (
     <GestureHandlerRootView>
       <View style={styles.search}>
@@ -33,15 +43,14 @@ function SearchableWords({ onOpen }: { onOpen: (place: WordPlace) => void }) {
           label={t.searchWords}
           placeholder={t.searchExample}
           value={typed}
-          onChangeText={setTyped}
+          onChangeText={search}
         />
         <Copy kind="eyebrow" tone="second" aria-live="polite">
           {format.words(newestFirst.length)}
         </Copy>
       </View>
       <FlashList
-        // Each search starts at the top of its own list.
-        key={query}
+        ref={list}
         data={newestFirst}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <SavedWordRow word={item} now={now} onOpen={onOpen} />}
@@ -59,7 +68,7 @@ function SearchableWords({ onOpen }: { onOpen: (place: WordPlace) => void }) {
 }
 
 export function SavedWordList() {
-  const hasWords = useSavedWords().words.length > 0;
+  const hasWords = useAppSelector((state) => selectSavedWords(state).length > 0);
   const [lensPlace, setLensPlace] = useState<WordPlace | null>(null);
 
   function openLens({ surah, ayah, wordIndex }: WordPlace) {

@@ -25,8 +25,7 @@ export function SavedWordRow({ word, now, onOpen }: Props) {
   const unsave = useUnsave();
   const dueAt = Date.parse(word.dueAt);
   return (
-    // The list recycles rows, and one that was swiped away would come back open.
-    <SwipeRow key={word.id} onRemove={() => unsave(word)}>
+    <SwipeRow id={word.id} onRemove={() => unsave(word)}>
       <View style={styles.row}>
         <Tappable onPress={() => onOpen(word)} style={styles.word}>
           <WordLine
@@ -36,6 +35,8 @@ export function SavedWordRow({ word, now, onOpen }: Props) {
           />
         </Tappable>
         <RoundButton
+          // The list recycles rows, and the focus must not pass to another word's bin.
+          key={word.id}
           icon="trash-2"
           tone="quiet"
           label={t.remove(wordAlone(word.wordText))}

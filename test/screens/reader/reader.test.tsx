@@ -1,7 +1,7 @@
 import { fireEvent, screen, within } from "@testing-library/react-native";
 import { AccessibilityInfo, Modal, Platform, View } from "react-native";
+import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
-import { SwipeRow } from "@/components/SwipeRow";
 import { createStandInStorage } from "@/test/standIns/storage";
 import { bookmarkAt } from "@/test/support/bookmarkRows";
 import { bundledText } from "@/test/support/bundledText";
@@ -186,7 +186,8 @@ describe("bookmarks", () => {
 
     await renderApp("/bookmarks", reader.services);
     expect(screen.getByTestId("bookmark-2:255")).toHaveTextContent(/^2:255Al-Baqarah/);
-    await fire(screen.UNSAFE_getByType(SwipeRow).children[0], "swipeableWillOpen");
+    fireGestureHandler(getByGestureTestId("swipe-2:255"), [{ translationX: -10 }, { translationX: -200 }]);
+    await pass(0);
     expect(screen.getByText("No bookmarks yet")).toBeOnTheScreen();
     expect(reader.rows("bookmarks")).toEqual([]);
   });
