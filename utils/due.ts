@@ -7,24 +7,24 @@ interface Scheduled {
   dueAt: string;
 }
 
-function dueBy<Word extends Scheduled>(words: readonly Word[], time: number | Date): Word[] {
-  const limit = toInstant(time);
-  return words.filter(({ dueAt }) => dueAt <= limit);
+/** In one pass and with no list made, since every rating asks this of thousands of words. */
+export function surveyDue<Word extends Scheduled>(words: readonly Word[], now: number) {
+  const limit = toInstant(now);
+  let dueCount = 0;
+  let longestOverdue: Word | undefined;
+  let next: Word | undefined;
+  words.forEach((word) => {
+    if (word.dueAt <= limit) {
+      dueCount++;
+      if (!longestOverdue || word.dueAt < longestOverdue.dueAt) longestOverdue = word;
+    } else if (!next || word.dueAt < next.dueAt) next = word;
+  });
+  return { dueCount, longestOverdue, nextDueAt: next && Date.parse(next.dueAt) };
 }
 
-export const countDue = (words: readonly Scheduled[], now: number): number => dueBy(words, now).length;
-
-const earliest = <Word extends Scheduled>(words: readonly Word[]): Word | undefined =>
-  words.reduce((first, word) => (word.dueAt < first.dueAt ? word : first), words[0]);
-
-export const longestOverdue = <Word extends Scheduled>(words: readonly Word[], now: number) =>
-  earliest(dueBy(words, now));
-
-/** When the next word that is not yet due will be. */
-export function nextDueTime(words: readonly Scheduled[], now: number): number | undefined {
-  const limit = toInstant(now);
-  const next = earliest(words.filter(({ dueAt }) => dueAt > limit));
-  return next && Date.parse(next.dueAt);
+function dueBy(words: readonly Scheduled[], time: Date) {
+  const limit = toInstant(time);
+  return words.filter(({ dueAt }) => dueAt <= limit);
 }
 
 /** How many words fall due on each of seven days from today, which takes the overdue ones too. */

@@ -10,13 +10,12 @@ import { progressStrings } from "@/constants/strings/progress";
 import { reviewStrings } from "@/constants/strings/review";
 import { useSavedWords } from "@/hooks/review/useSavedWords";
 import { useStrings } from "@/hooks/useStrings";
-import { countDue, dueOverWeek } from "@/utils/due";
+import { dueOverWeek } from "@/utils/due";
 
 export function WordsSection() {
   const t = useStrings(progressStrings);
   const review = useStrings(reviewStrings);
-  const { words, now } = useSavedWords();
-  const due = countDue(words, now);
+  const { words, now, dueCount } = useSavedWords();
   return (
     <Section title={t.words}>
       <RowGroup>
@@ -24,7 +23,7 @@ export function WordsSection() {
           <Figures
             figures={[
               { value: String(words.length), label: t.saved, testID: "saved-count" },
-              { value: String(due), label: t.dueNow, testID: "due-count" },
+              { value: String(dueCount), label: t.dueNow, testID: "due-count" },
             ]}
           />
           {words.length > 0 ? (
@@ -34,7 +33,7 @@ export function WordsSection() {
               {t.saveHint}
             </Copy>
           )}
-          {due > 0 && (
+          {dueCount > 0 && (
             <Button compact icon="repeat" label={review.title} onPress={() => router.navigate("/review")} />
           )}
         </ControlRow>

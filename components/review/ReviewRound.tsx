@@ -29,7 +29,7 @@ export function ReviewRound({ title, limit, onFinish }: RoundOptions & { title?:
         scroll={false}
         footer={<RatingBar word={word} onRate={rate} />}
       >
-        <ReviewCard key={word.id} word={word} share={events.length / total} onSkip={onFinish} />
+        <ReviewCard word={word} share={events.length / total} onSkip={onFinish} />
       </Page>
     );
   }

@@ -12,30 +12,33 @@ import { sessionStrings } from "@/constants/strings/session";
 import { useIsLowWindow } from "@/hooks/useIsLowWindow";
 import { usePreference } from "@/hooks/useStore";
 import { useStrings } from "@/hooks/useStrings";
+import type { SavedWord } from "@/types/learner";
 import { loneWordSize } from "@/utils/quran/metrics";
 
 const LARGEST_WORD = { upright: 60, low: 38 };
 
 /** The word on its own, at the level that the learner tries it at. */
-export function WordFace({ wordText }: { wordText: string }) {
+export function WordFace({ word }: { word: SavedWord }) {
   const t = useStrings(reviewStrings);
   const { tashkeel, levels } = useStrings(sessionStrings);
   const [level, setLevel] = usePreference("reviewTashkeel");
-  const [showsMarks, setShowsMarks] = useState(false);
+  const [revealedId, setRevealedId] = useState<string>();
+  const showsMarks = revealedId === word.id;
+  if (revealedId && !showsMarks) setRevealedId(undefined);
   const isLow = useIsLowWindow();
   const largest = isLow ? LARGEST_WORD.low : LARGEST_WORD.upright;
   const size = Math.min(largest, loneWordSize(useWindowDimensions().width - 4 * GUTTER));
   return (
     <Surface style={[styles.face, isLow && styles.sideBySide]}>
       <View style={styles.word}>
-        <LoneWord word={wordText} level={showsMarks ? 1 : level} size={size} testID="review-word" />
+        <LoneWord word={word.wordText} level={showsMarks ? 1 : level} size={size} testID="review-word" />
         {level > 1 && (
           <Button
             compact
             kind="plain"
             icon={showsMarks ? "eye-off" : "eye"}
             label={showsMarks ? t.hideMarks : t.showMarks}
-            onPress={() => setShowsMarks(!showsMarks)}
+            onPress={() => setRevealedId(showsMarks ? undefined : word.id)}
           />
         )}
       </View>
@@ -47,7 +50,7 @@ export function WordFace({ wordText }: { wordText: string }) {
           value={level}
           onChange={(next) => {
             setLevel(next);
-            setShowsMarks(false);
+            setRevealedId(undefined);
           }}
         />
       </View>

@@ -1,7 +1,3 @@
 import { useSavedWords } from "@/hooks/review/useSavedWords";
-import { countDue } from "@/utils/due";
 
-export function useDueCount() {
-  const { words, now } = useSavedWords();
-  return countDue(words, now);
-}
+export const useDueCount = () => useSavedWords().dueCount;

@@ -6,7 +6,6 @@ import { useSavedWords } from "@/hooks/review/useSavedWords";
 import { useAppDispatch } from "@/hooks/useStore";
 import { haptics } from "@/services/haptics";
 import { type RatingChange, ratingUndone, wordRated } from "@/store/reviewEvents";
-import { countDue, longestOverdue, nextDueTime } from "@/utils/due";
 import type { Rating } from "@/utils/schedule";
 
 export interface RoundOptions {
@@ -20,14 +19,14 @@ export interface RoundOptions {
 export function useReviewRound({ limit = Infinity, onFinish }: RoundOptions) {
   const { clock } = useServices();
   const dispatch = useAppDispatch();
-  const { words, now } = useSavedWords();
+  const { dueCount, longestOverdue, nextDueAt } = useSavedWords();
   const [rated, setRated] = useState<RatingChange[]>([]);
   const [undoable, setUndoable] = useState<RatingChange>();
   const lastRatedAt = useRef(-Infinity);
 
-  const total = Math.min(limit, rated.length + countDue(words, now));
+  const total = Math.min(limit, rated.length + dueCount);
   const isOver = rated.length >= total;
-  const dueWord = isOver ? undefined : longestOverdue(words, now);
+  const dueWord = isOver ? undefined : longestOverdue;
 
   function rate(rating: Rating) {
     if (!dueWord || clock.monotonic() - lastRatedAt.current < DOUBLE_TAP_MS) return;
@@ -58,7 +57,7 @@ export function useReviewRound({ limit = Infinity, onFinish }: RoundOptions) {
     position: Math.min(total, rated.length + 1),
     total,
     events: rated.map(({ event }) => event),
-    nextDueAt: isOver ? nextDueTime(words, now) : undefined,
+    nextDueAt: isOver ? nextDueAt : undefined,
     rate,
     undo: undoable && (() => undo(undoable)),
   };

@@ -1,11 +1,15 @@
+import { lruMemoize } from "@reduxjs/toolkit";
+
 import { useNow } from "@/hooks/useNow";
 import { useAppSelector } from "@/hooks/useStore";
 import { selectSavedWords } from "@/store/savedWords";
-import { nextDueTime } from "@/utils/due";
+import { surveyDue } from "@/utils/due";
 
-/** The saved words, with a time that moves on whenever one of them falls due. */
+const sharedSurvey = lruMemoize(surveyDue);
+
+/** The saved words and what is due of them, at a time that moves on whenever another falls due. */
 export function useSavedWords() {
   const words = useAppSelector(selectSavedWords);
-  const now = useNow((time) => nextDueTime(words, time));
-  return { words, now };
+  const now = useNow((time) => sharedSurvey(words, time).nextDueAt);
+  return { words, now, ...sharedSurvey(words, now) };
 }

@@ -4,7 +4,7 @@ import { useServices } from "@/contexts/ServicesContext";
 import { useAppSelector, useAppStore } from "@/hooks/useStore";
 import { practiceBegun } from "@/store/routine";
 import { selectNextPractice, selectPracticeOn } from "@/store/routineSelectors";
-import { countDue } from "@/utils/due";
+import { surveyDue } from "@/utils/due";
 import { toLocalDate } from "@/utils/localDate";
 
 /** Today's practice, begun if it has not been. It stays the same one when midnight passes. */
@@ -18,7 +18,7 @@ export function useOpenPractice() {
       found: state.routine.practice,
       fresh: selectPracticeOn(state, today)
         ? undefined
-        : selectNextPractice(state, today, countDue(state.savedWords, clock.now())),
+        : selectNextPractice(state, today, surveyDue(state.savedWords, clock.now()).dueCount),
     };
   });
   useLayoutEffect(() => {

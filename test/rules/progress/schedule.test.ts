@@ -1,6 +1,6 @@
 import fc from "fast-check";
 
-import { countDue, dueOverWeek, longestOverdue, nextDueTime } from "@/utils/due";
+import { dueOverWeek, surveyDue } from "@/utils/due";
 import { DAY_MS, MINUTE_MS } from "@/utils/localDate";
 import { firstSchedule, nextSchedule, type Rating, waitAfter } from "@/utils/schedule";
 import { travelTo } from "@/test/support/timeZone";
@@ -73,14 +73,14 @@ describe("due words", () => {
   const words = [dueIn(1), dueIn(0), dueIn(-DAY_MS), dueIn(DAY_MS), dueIn(-1)];
 
   test("a word is due from the very millisecond of its time", () => {
-    expect(countDue(words, now)).toBe(3);
-    expect(nextDueTime(words, now)).toBe(now + 1);
-    expect(nextDueTime(words, now + DAY_MS)).toBeUndefined();
+    expect(surveyDue(words, now).dueCount).toBe(3);
+    expect(surveyDue(words, now).nextDueAt).toBe(now + 1);
+    expect(surveyDue(words, now + DAY_MS).nextDueAt).toBeUndefined();
   });
 
   test("the longest overdue comes first", () => {
-    expect(longestOverdue(words, now)).toBe(words[2]);
-    expect(longestOverdue(words, now - 2 * DAY_MS)).toBeUndefined();
+    expect(surveyDue(words, now).longestOverdue).toBe(words[2]);
+    expect(surveyDue(words, now - 2 * DAY_MS).longestOverdue).toBeUndefined();
   });
 
   test("the week ahead goes by local days, with overdue words under today", () => {
