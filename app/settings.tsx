@@ -4,6 +4,7 @@ import { Page } from "@/components/Page";
 import { MeaningSettings } from "@/components/quran/MeaningSettings";
 import { ArabicSizeField } from "@/components/reader/ArabicSizeField";
 import { RecitationSettings } from "@/components/recitation/RecitationSettings";
+import { RestyledLast } from "@/components/RestyledLast";
 import { RoutineSettings } from "@/components/routine/RoutineSettings";
 import { ControlRow, RowGroup } from "@/components/Rows";
 import { Section } from "@/components/Section";
@@ -30,14 +31,16 @@ export default function SettingsRoute() {
         </BelowFold>
       </Section>
       <BelowFold>
-        <Section title={t.sessions}>
-          <PracticeDefaults />
-        </Section>
-        <RoutineSettings />
-        <RecitationSettings />
-        <BackupSection />
-        <ResetSection />
-        <AboutSection />
+        <RestyledLast>
+          <Section title={t.sessions}>
+            <PracticeDefaults />
+          </Section>
+          <RoutineSettings />
+          <RecitationSettings />
+          <BackupSection />
+          <ResetSection />
+          <AboutSection />
+        </RestyledLast>
       </BelowFold>
     </Page>
   );

@@ -1,13 +1,29 @@
 import { useIsFocused } from "expo-router";
-import type { PropsWithChildren } from "react";
+import { type PropsWithChildren, useLayoutEffect, useState } from "react";
 import { Provider } from "react-redux";
 
 import { useAppStore } from "@/hooks/useStore";
-import type { AppStore } from "@/store";
+import type { AppStore, RootState } from "@/store";
+import { createListeners } from "@/utils/listeners";
 
-function heldStill(store: AppStore): AppStore {
-  const state = store.getState();
-  return { ...store, getState: () => state, subscribe: () => () => {} };
+import { RestyledLast } from "./RestyledLast";
+
+/** A view of the store that keeps up with it only while it follows. Swapping stores would redraw every reader. */
+function createFollower(store: AppStore) {
+  const { notify, subscribe } = createListeners();
+  let held: RootState | undefined = store.getState();
+  return {
+    view: { ...store, subscribe, getState: () => held ?? store.getState() },
+    follow() {
+      held = undefined;
+      notify();
+      const unsubscribe = store.subscribe(notify);
+      return () => {
+        unsubscribe();
+        held = store.getState();
+      };
+    },
+  };
 }
 
 /**
@@ -17,5 +33,11 @@ function heldStill(store: AppStore): AppStore {
 export function StillWhileHidden({ children }: PropsWithChildren) {
   const store = useAppStore();
   const isInFront = useIsFocused();
-  return <Provider store={isInFront ? store : heldStill(store)}>{children}</Provider>;
+  const [{ view, follow }] = useState(() => createFollower(store));
+  useLayoutEffect(() => (isInFront ? follow() : undefined), [isInFront, follow]);
+  return (
+    <Provider store={view}>
+      <RestyledLast>{children}</RestyledLast>
+    </Provider>
+  );
 }

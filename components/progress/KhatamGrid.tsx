@@ -7,6 +7,7 @@ import { Tappable } from "@/components/Tappable";
 import { radius } from "@/constants/layout";
 import { khatamStrings } from "@/constants/strings/khatam";
 import { typeScale } from "@/constants/type";
+import { useMeasuredWidth } from "@/hooks/progress/useMeasuredWidth";
 import { useFormat } from "@/hooks/useFormat";
 import { usePalette } from "@/hooks/usePalette";
 import { useStrings } from "@/hooks/useStrings";
@@ -37,13 +38,13 @@ export function KhatamGrid({ juz, onOpen }: { juz: Share[]; onOpen: (place: Ayah
     setTextScale(Math.max(1, Math.floor(nativeEvent.layout.height) / typeScale.tag.lineHeight));
   const columns = columnsIn(useWindowDimensions().width / textScale);
   // In points, because Android does not redraw a shape given in percentages when the window changes.
-  const [width, setWidth] = useState(0);
+  const [width, measureWidth] = useMeasuredWidth();
   const across = (cells: number) => (cells * width) / columns;
   const down = (cells: number) => cells * ROW_HEIGHT * textScale;
   const rows = Array.from({ length: juz.length / columns }, (_, row) => row * columns);
 
   return (
-    <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+    <View onLayout={measureWidth}>
       <View aria-hidden style={StyleSheet.absoluteFill}>
         <Svg width={width} height={down(rows.length)}>
           {juz.map(({ percent }, index) => (

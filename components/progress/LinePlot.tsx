@@ -1,9 +1,9 @@
-import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Circle, Line, Polygon, Polyline } from "react-native-svg";
 
 import { Copy } from "@/components/Copy";
 import { space } from "@/constants/layout";
+import { useMeasuredWidth } from "@/hooks/progress/useMeasuredWidth";
 import { usePalette } from "@/hooks/usePalette";
 import { type DatedValue, plotOf } from "@/utils/plot";
 
@@ -21,7 +21,7 @@ interface Props {
 
 export function LinePlot({ points, ends, label }: Props) {
   const palette = usePalette();
-  const [width, setWidth] = useState(0);
+  const [width, measureWidth] = useMeasuredWidth();
   const { low, high, spots } = plotOf(points);
   const down = (y: number) => INSET + (1 - y) * (HEIGHT - 2 * INSET);
   const corners = spots.map(({ x, y }) => [INSET + x * (width - 2 * INSET), down(y)]);
@@ -36,7 +36,7 @@ export function LinePlot({ points, ends, label }: Props) {
           </Copy>
         ))}
       </View>
-      <View style={styles.plot} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+      <View style={styles.plot} onLayout={measureWidth}>
         <Svg width={width} height={HEIGHT}>
           {[0, 0.5, 1].map(down).map((y) => (
             <Line key={y} x1={0} x2={width} y1={y} y2={y} stroke={palette.border} />

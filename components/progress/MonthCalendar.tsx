@@ -17,8 +17,10 @@ export function MonthCalendar() {
   const format = useFormat();
   const { activeDays, today } = useStreak();
   const [month, setMonth] = useState(monthOf(today));
-  const practisedMonths = Array.from(activeDays, monthOf);
-  const months = [monthOf(today), ...practisedMonths];
+  const days = [today, ...activeDays];
+  const weeks = weeksOf(month);
+  const [start, nextStart] = [firstOf(month), firstOf(monthAfter(month))];
+  const practised = weeks.flat().filter((date) => monthOf(date) === month && activeDays.has(date));
   const title = format.date(noonOf(firstOf(month)), "MMMM yyyy");
   const spoken = (date: LocalDate) =>
     [format.date(noonOf(date), "EEEE d MMMM"), date === today && t.today, activeDays.has(date) && t.practised]
@@ -32,7 +34,7 @@ export function MonthCalendar() {
           kind="sand"
           icon="chevron-left"
           label={t.previousMonth}
-          disabled={months.every((other) => other >= month)}
+          disabled={days.every((date) => date >= start)}
           onPress={() => setMonth(monthBefore(month))}
         />
         <View aria-live="polite" style={styles.cell}>
@@ -40,14 +42,14 @@ export function MonthCalendar() {
             {title[0].toUpperCase() + title.slice(1)}
           </Copy>
           <Copy kind="detail" tone="second" centered>
-            {t.daysPractised(practisedMonths.filter((other) => other === month).length)}
+            {t.daysPractised(practised.length)}
           </Copy>
         </View>
         <RoundButton
           kind="sand"
           icon="chevron-right"
           label={t.nextMonth}
-          disabled={months.every((other) => other <= month)}
+          disabled={days.every((date) => date < nextStart)}
           onPress={() => setMonth(monthAfter(month))}
         />
       </View>
@@ -58,7 +60,7 @@ export function MonthCalendar() {
           </Copy>
         ))}
       </View>
-      {weeksOf(month).map((week, row) => (
+      {weeks.map((week, row) => (
         <View key={row} style={styles.row}>
           {week.map((date, day) =>
             monthOf(date) === month ? (
