@@ -20,8 +20,13 @@ interface Props extends AyahHandlers {
   sounding?: number;
 }
 
+/** Of the shortest ayahs, on a tablet. */
+const MOST_ON_SCREEN = 12;
+
 function KeptList({ surah, keeper, sounding, onWordPress, onPlay, onMore }: Props) {
   const opening = useListOpening(() => keeper.currentAyah() - 1);
+  const places = ayahsIn(surahSpan(surah));
+  const opensNearEnd = places.length - (opening.initialScrollIndex ?? 0) <= MOST_ON_SCREEN;
   useKeeperUpdates(keeper);
   const { attach, laidOut, scrolled, release } = keeper;
 
@@ -29,7 +34,7 @@ function KeptList({ surah, keeper, sounding, onWordPress, onPlay, onMore }: Prop
     <FlashList
       ref={attach}
       testID="reader-list"
-      data={ayahsIn(surahSpan(surah))}
+      data={places}
       keyExtractor={formatPlace}
       {...opening}
       onCommitLayoutEffect={laidOut}
@@ -37,7 +42,7 @@ function KeptList({ surah, keeper, sounding, onWordPress, onPlay, onMore }: Prop
       {...(Platform.OS === "web"
         ? { onPointerDown: release, onTouchMove: release, onWheel: release, onKeyDown: release }
         : { onScrollBeginDrag: release })}
-      ListFooterComponent={<SurahEnd surah={surah} />}
+      ListFooterComponent={opensNearEnd || opening.drawDistance > 0 ? <SurahEnd surah={surah} /> : null}
       renderItem={({ item }) => (
         <>
           {item.ayah === 1 && (

@@ -114,6 +114,7 @@ test("a glance at the top of a surah, or at another, loses no place", async ({ p
   await expectAtTop(page, "2:1");
   await button(page, "Continue from 2:200").click();
   await expectAtTop(page, "2:200");
+  await expectFilledUnder(page, "2:200");
   expect(await storedPlaces(page, "ayahsRead")).toEqual([]);
 });
 
