@@ -28,41 +28,49 @@ function shadeOf(percent: number) {
 /** Only counts that divide 30, so that every row is full. */
 const columnsIn = (room: number) => (room >= 600 ? 10 : room >= 350 ? 6 : room >= 260 ? 5 : 3);
 
-export function KhatamGrid({ juz, onOpen }: { juz: Share[]; onOpen: (place: AyahPlace) => void }) {
-  const t = useStrings(khatamStrings);
-  const format = useFormat();
+function Shading({ juz, columns, rowHeight }: { juz: Share[]; columns: number; rowHeight: number }) {
   const palette = usePalette();
-  // Measured on a cell, because a browser does not report enlarged text.
-  const [textScale, setTextScale] = useState(1);
-  const measure = ({ nativeEvent }: LayoutChangeEvent) =>
-    setTextScale(Math.max(1, Math.floor(nativeEvent.layout.height) / typeScale.tag.lineHeight));
-  const columns = columnsIn(useWindowDimensions().width / textScale);
   // In points, because Android does not redraw a shape given in percentages when the window changes.
   const [width, measureWidth] = useMeasuredWidth();
-  const across = (cells: number) => (cells * width) / columns;
-  const down = (cells: number) => cells * ROW_HEIGHT * textScale;
-  const rows = Array.from({ length: juz.length / columns }, (_, row) => row * columns);
-
+  const cellWidth = width / columns;
   return (
-    <View onLayout={measureWidth}>
-      <View aria-hidden style={StyleSheet.absoluteFill}>
-        <Svg width={width} height={down(rows.length)}>
+    <View aria-hidden onLayout={measureWidth} style={StyleSheet.absoluteFill}>
+      {width > 0 && (
+        <Svg width={width} height={(juz.length / columns) * rowHeight}>
           {juz.map(({ percent }, index) => (
             <Rect
               key={index}
-              x={across((index % columns) + MARGIN)}
-              y={down(Math.floor(index / columns) + MARGIN)}
-              width={across(1 - 2 * MARGIN)}
-              height={down(1 - 2 * MARGIN)}
+              x={((index % columns) + MARGIN) * cellWidth}
+              y={(Math.floor(index / columns) + MARGIN) * rowHeight}
+              width={(1 - 2 * MARGIN) * cellWidth}
+              height={(1 - 2 * MARGIN) * rowHeight}
               rx={radius.small}
               fill={palette[shadeOf(percent).fill]}
               fillOpacity={shadeOf(percent).opacity}
             />
           ))}
         </Svg>
-      </View>
+      )}
+    </View>
+  );
+}
+
+export function KhatamGrid({ juz, onOpen }: { juz: Share[]; onOpen: (place: AyahPlace) => void }) {
+  const t = useStrings(khatamStrings);
+  const format = useFormat();
+  // Measured on a cell, because a browser does not report enlarged text.
+  const [textScale, setTextScale] = useState(1);
+  const measure = ({ nativeEvent }: LayoutChangeEvent) =>
+    setTextScale(Math.max(1, Math.floor(nativeEvent.layout.height) / typeScale.tag.lineHeight));
+  const columns = columnsIn(useWindowDimensions().width / textScale);
+  const rowHeight = ROW_HEIGHT * textScale;
+  const rows = Array.from({ length: juz.length / columns }, (_, row) => row * columns);
+
+  return (
+    <View>
+      <Shading juz={juz} columns={columns} rowHeight={rowHeight} />
       {rows.map((start) => (
-        <View key={start} style={[styles.row, { height: down(1) }]}>
+        <View key={start} style={[styles.row, { height: rowHeight }]}>
           {juz.slice(start, start + columns).map(({ percent, resumeAt }, column) => (
             <Tappable
               key={column}

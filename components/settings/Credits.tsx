@@ -1,3 +1,4 @@
+import { BelowFold } from "@/components/BelowFold";
 import { ControlRow, RowGroup } from "@/components/Rows";
 import { Section } from "@/components/Section";
 import { reciters } from "@/constants/reciters";
@@ -25,7 +26,9 @@ export function Credits() {
   return (
     <>
       <Notes title={t.sources} notes={[...Object.values(t.credits), recitations]} />
-      <Notes title={t.privacy} notes={t.privacyNotes(audioSite)} />
+      <BelowFold>
+        <Notes title={t.privacy} notes={t.privacyNotes(audioSite)} />
+      </BelowFold>
     </>
   );
 }
