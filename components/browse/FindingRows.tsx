@@ -9,7 +9,8 @@ import { juzOf } from "@/utils/quran/juz";
 import { AyahFindingRow } from "./AyahFindingRow";
 import { IndexRow } from "./IndexRow";
 
-function FindingRow({ finding, coverage }: { finding: Finding; coverage: ReturnType<typeof useCoverage> }) {
+function FindingRow({ finding }: { finding: Finding }) {
+  const coverage = useCoverage();
   const { kind, place } = finding;
   const open = () => openFinding(finding);
   if (kind === "ayah" || kind === "passage") return <AyahFindingRow finding={finding} onPress={open} />;
@@ -20,11 +21,10 @@ function FindingRow({ finding, coverage }: { finding: Finding; coverage: ReturnT
 
 /** Places to open, under a heading that scrolls with them. */
 export function FindingRows({ rows, heading }: { rows: readonly Finding[]; heading: ReactElement }) {
-  const coverage = useCoverage();
   return (
     <FlatList
       data={rows}
-      renderItem={({ item }) => <FindingRow finding={item} coverage={coverage} />}
+      renderItem={({ item }) => <FindingRow finding={item} />}
       ListHeaderComponent={heading}
       initialNumToRender={rows[0]?.kind === "passage" ? 3 : 9}
       maxToRenderPerBatch={5}
