@@ -19,7 +19,7 @@ export function QuranBrowser() {
   const query = typed.trim();
   const openFirst = useOpenFirst(typed);
   const search = useSearch();
-  // The first search joins the text and keys the surahs' names. This one does it while the keyboard rises.
+  // The first Arabic search joins every ayah's words. This one does it while the keyboard rises.
   const prepare = () => search(surahAt(1).nameAr);
 
   return (
