@@ -7,7 +7,7 @@ import { space } from "@/constants/layout";
 import { todayStrings } from "@/constants/strings/today";
 import { useStrings } from "@/hooks/useStrings";
 import type { DailyPractice } from "@/types/routine";
-import { formatNamedPlace, formatPlace, sameAyah } from "@/utils/quran/places";
+import { formatPlace, sameAyah } from "@/utils/quran/places";
 import { surahAt } from "@/utils/quran/surahs";
 import { shareOfStep, stepsOf } from "@/utils/routine/steps";
 
@@ -15,7 +15,7 @@ import { shareOfStep, stepsOf } from "@/utils/routine/steps";
 export function PracticeOutline({ practice }: { practice: DailyPractice }) {
   const t = useStrings(todayStrings);
   const { first, last } = practice.passage;
-  const end = first.surah === last.surah ? formatPlace(last) : formatNamedPlace(last);
+  const end = formatPlace(last);
   return (
     <>
       <View>

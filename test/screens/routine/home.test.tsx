@@ -46,7 +46,7 @@ test("a declined invitation stays away, and changes no default", async () => {
   await renderApp("/", app.services);
   expect(screen.queryByText("Set up your routine")).toBeNull();
   expect(screen.getByText("About 10 min")).toBeOnTheScreen();
-  expect(screen.getByText("From 1:1 to Al-Baqarah 2:38")).toBeOnTheScreen();
+  expect(screen.getByText("From 1:1 to 2:38")).toBeOnTheScreen();
 });
 
 test("the set-up finds a pace, then takes a length and a place", async () => {

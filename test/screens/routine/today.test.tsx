@@ -149,7 +149,7 @@ describe("a khatam plan", () => {
     await press("Undo");
     expect(app.rows("routine")[0].plan).toEqual({ finishBy: "2028-03-08", dailyWords: 213 });
     await press("Back");
-    expect(screen.getByText("From 1:1 to Al-Baqarah 2:18")).toBeOnTheScreen();
+    expect(screen.getByText("From 1:1 to 2:18")).toBeOnTheScreen();
   });
 
   test("whose date has passed says so, and takes a new one", async () => {
