@@ -4,6 +4,7 @@ import { Modal, Platform, StyleSheet, View, type ModalProps } from "react-native
 import { usePalette } from "@/hooks/usePalette";
 
 import { FULL_TEXT_SCALE, LargestTextScale } from "./BarText";
+import { unlessStray } from "./strayTap";
 import { ToastHost } from "./ToastHost";
 
 const WHOLE_WINDOW = {
@@ -63,7 +64,7 @@ export function Overlay({
 
 /** Dims the app under an overlay. It is no Pressable, which would take the overlay's first focus. */
 export function Scrim({ onPress }: { onPress?: () => void }) {
-  const press = () => onPress?.();
+  const press = unlessStray(() => onPress?.());
   return (
     <View
       {...(Platform.OS === "web"

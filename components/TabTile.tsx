@@ -8,6 +8,7 @@ import { usePalette } from "@/hooks/usePalette";
 import { BarText } from "./BarText";
 import { Copy } from "./Copy";
 import { Icon, type IconName } from "./Icon";
+import { unlessStray } from "./strayTap";
 
 /** iOS has no trait for a tab: its own tab bars hold buttons. */
 const PHONE_ROLE = Platform.OS === "ios" ? "button" : "tab";
@@ -24,6 +25,7 @@ export function TabTile({
   return (
     <Pressable
       {...trigger}
+      onPress={unlessStray((event) => trigger.onPress?.(event))}
       aria-label={label}
       {...(Platform.OS === "web"
         ? { role: "link", "aria-current": isFocused && "page" }

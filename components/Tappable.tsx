@@ -3,6 +3,7 @@ import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewSt
 import { TOUCH_TARGET } from "@/constants/layout";
 
 import { keyProps } from "./keyProps";
+import { unlessStray } from "./strayTap";
 
 export interface TappableProps extends Omit<PressableProps, "style" | "onPress"> {
   style?: StyleProp<ViewStyle>;
@@ -19,7 +20,7 @@ export function Tappable({ style, role = "button", disabled, onPress, ...pressab
       {...(needsSpaceKey && keyProps({ " ": onPress }))}
       role={role}
       disabled={disabled}
-      onPress={() => onPress?.()}
+      onPress={unlessStray(() => onPress?.())}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed, disabled && styles.disabled]}
     />
   );

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { BarText } from "@/components/BarText";
 import { Copy } from "@/components/Copy";
 import { Page } from "@/components/Page";
+import { unlessStray } from "@/components/strayTap";
 import { COLUMN_WIDTH, GUTTER } from "@/constants/layout";
 import { sessionStrings } from "@/constants/strings/session";
 import { useRun, useSession, type SessionProps } from "@/hooks/session/useSession";
@@ -60,7 +61,7 @@ export function Drill(props: SessionProps) {
             </BarText>
           </View>
           {/* Keyboards and screen readers have the Pause button, and so get the word as plain text. */}
-          <Pressable accessible={false} tabIndex={-1} onPress={toggle} style={styles.word}>
+          <Pressable accessible={false} tabIndex={-1} onPress={unlessStray(toggle)} style={styles.word}>
             <DrillWord runner={runner} size={size} />
           </Pressable>
         </View>
