@@ -26,7 +26,6 @@ interface Props {
   testID?: string;
   onPress?: (index: number) => void;
   onLongPress?: () => void;
-  testID?: string;
 }
 
 /** Reaches the boxes past their rows: in a browser, redrawing a view that has a language redraws every text in it. */
