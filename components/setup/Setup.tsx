@@ -18,7 +18,7 @@ import { useStrings } from "@/hooks/useStrings";
 import { selectPosition } from "@/store/positions";
 import type { PracticeMode } from "@/types/practice";
 import { formatPlace } from "@/utils/quran/places";
-import { sessionLink, type SourceChoice } from "@/utils/session/link";
+import { oneTimeSessionLink, type SourceChoice } from "@/utils/session/link";
 import { outlookOf } from "@/utils/session/outlook";
 import { startFromPosition } from "@/utils/session/position";
 import { isTextSource } from "@/utils/session/sources";
@@ -46,7 +46,7 @@ export function Setup({ mode, linked }: { mode: PracticeMode; linked?: SourceCho
     const { defaultWpm, defaultDurationMin } = store.getState().preferences;
     const span =
       warmsUp && isTextSource(source) && outlookOf(source, from, defaultWpm, defaultDurationMin).span;
-    router.replace(sessionLink(mode, span ? { source: { type: "warmup", span } } : choice));
+    router.replace(oneTimeSessionLink(mode, span ? { source: { type: "warmup", span } } : choice, position));
   }
 
   return (

@@ -50,6 +50,8 @@ export function parseSourceChoice(
     : { source, from };
 }
 
+const stampOf = (position: Position | undefined) => String(position ? Date.parse(position.updatedAt) : 0);
+
 /** Numbers are clamped, and what is left out comes from the preferences and the mode's Position. */
 export function parseSessionLink(
   mode: PracticeMode,
@@ -57,7 +59,8 @@ export function parseSessionLink(
   preferences: Preferences,
   position: Position | undefined,
 ): SessionPlan | LinkProblem {
-  const choice = parseSourceChoice(mode, params) ?? startFromPosition(position);
+  const isSpent = params.once !== undefined && textOf(params.once) !== stampOf(position);
+  const choice = parseSourceChoice(mode, isSpent ? {} : params) ?? startFromPosition(position);
   if (isLinkProblem(choice)) return choice;
 
   const level = wholeNumber(params.tashkeel, { min: 1, max: TASHKEEL_LEVELS.length }, preferences.tashkeel);
@@ -77,3 +80,10 @@ export function sessionLink(mode: PracticeMode, { source, from }: SourceChoice) 
   const start = from ? `&from=${from.wordIndex > 0 ? formatWordPlace(from) : formatPlace(from)}` : "";
   return `/session/${mode}?source=${formatSource(source)}${start}` as const;
 }
+
+/** The same, until the Position moves. After that it resumes, so that a reload or Forward loses no place. */
+export const oneTimeSessionLink = (
+  mode: PracticeMode,
+  choice: SourceChoice,
+  position: Position | undefined,
+) => `${sessionLink(mode, choice)}&once=${stampOf(position)}` as const;

@@ -3,7 +3,7 @@ import fc from "fast-check";
 import { freshState } from "@/store";
 import { isWordPlace } from "@/utils/quran/words";
 import { openRun } from "@/utils/session/engine";
-import { parseSessionLink, sessionLink } from "@/utils/session/link";
+import { oneTimeSessionLink, parseSessionLink, sessionLink } from "@/utils/session/link";
 import { formatSource, isLinkProblem, parseSource } from "@/utils/session/sourceText";
 
 const { preferences } = freshState("en");
@@ -55,6 +55,29 @@ test.each([
 test("a link keeps the very word to start at", () => {
   const choice = { source: { type: "juz", juz: 3 }, from: { surah: 2, ayah: 255, wordIndex: 7 } };
   expect(parse(sessionLink("recognition", choice).split("?")[1])).toMatchObject(choice);
+});
+
+test("a one-time link beats the Position it was made with, and resumes once that has moved", () => {
+  const choice = { source: { type: "surah", surah: 2 }, from: { surah: 2, ayah: 20, wordIndex: 0 } };
+  const before = {
+    surah: 36,
+    ayah: 5,
+    wordIndex: 0,
+    source: "surah:36",
+    updatedAt: "2027-01-08T09:00:00.000Z",
+  };
+  const after = {
+    surah: 2,
+    ayah: 50,
+    wordIndex: 3,
+    source: "surah:2",
+    updatedAt: "2027-01-08T10:00:00.000Z",
+  };
+  for (const position of [undefined, before]) {
+    const query = oneTimeSessionLink("recognition", choice, position).split("?")[1];
+    expect(parse(query, position)).toMatchObject(choice);
+    expect(parse(query, after)).toMatchObject({ from: { surah: 2, ayah: 50, wordIndex: 3 } });
+  }
 });
 
 test("any link gives a cause or a session that starts on a real word", () => {
