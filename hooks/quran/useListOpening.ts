@@ -1,8 +1,8 @@
 import { useEffect, useState } from "react";
 
-const DRAW_AHEAD = 400;
-/** About a row at a time, so that neither a tap nor a word's turn waits for them all. */
-const WIDENING = { by: 100, everyMs: 120 };
+/** Rows off the screen come about one at a time, so that neither a tap nor a word's turn waits for them all. */
+const DRAW_DISTANCES = [120, 260, 400];
+const STEP_MS = 120;
 /** One ayah may well fill the screen. */
 const ROW_BY_ROW = { initialDrawBatchSize: 1 };
 
@@ -11,10 +11,11 @@ export function useListOpening(findFirstRow: () => number) {
   const [firstRow] = useState(findFirstRow);
   const [drawDistance, setDrawDistance] = useState(0);
   useEffect(() => {
-    if (drawDistance >= DRAW_AHEAD) return undefined;
-    const timer = setTimeout(() => setDrawDistance(drawDistance + WIDENING.by), WIDENING.everyMs);
-    return () => clearTimeout(timer);
-  }, [drawDistance]);
+    const timers = DRAW_DISTANCES.map((distance, step) =>
+      setTimeout(() => setDrawDistance(distance), (step + 1) * STEP_MS),
+    );
+    return () => timers.forEach((timer) => clearTimeout(timer));
+  }, []);
 
   return {
     initialScrollIndex: firstRow || undefined,
