@@ -1,6 +1,7 @@
 import { createContext, memo, use, type Ref } from "react";
 import { StyleSheet, Text, View } from "react-native";
 
+import { unlessStray } from "@/components/strayTap";
 import type { WordLook } from "@/hooks/quran/useWordLooks";
 import type { TashkeelLevel } from "@/types/quran";
 import { padded } from "@/utils/quran/metrics";
@@ -35,7 +36,7 @@ export const LitWord = createContext<{ index: number; measured: Ref<Text> } | un
 export const WordBox = memo(function WordBox(props: Props) {
   const { word, level = 1, index = 0, layer = 1, look, onPress, onLongPress } = props;
   const lit = use(LitWord);
-  const isLit = lit?.index === props.index && lit !== undefined;
+  const isLit = lit !== undefined && lit.index === props.index;
   const testID = isLit ? "lit-word" : props.testID;
   const box = (
     <Text
@@ -45,7 +46,7 @@ export const WordBox = memo(function WordBox(props: Props) {
       importantForAccessibility="no"
       allowFontScaling={false}
       suppressHighlighting
-      onPress={onPress && (() => onPress(index))}
+      onPress={onPress && unlessStray(() => onPress(index))}
       onLongPress={onLongPress}
       style={[arabicFace, look.text, LAYERS[layer]]}
     >
