@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { StyleSheet } from "react-native";
 
 import { Dialog } from "@/components/Dialog";
@@ -20,16 +20,30 @@ export function NoteDialog({ bookmark, onClose }: { bookmark: Bookmark; onClose:
   const length = Array.from(note).length;
   const isTooLong = length > MAX_NOTE_LENGTH;
 
-  function save() {
-    dispatch(bookmarkNoted({ ...bookmark, note }));
+  const isAnswered = useRef(false);
+  const keepNote = () => dispatch(bookmarkNoted({ ...bookmark, note }));
+
+  function close() {
+    isAnswered.current = true;
     onClose();
   }
+
+  function save() {
+    keepNote();
+    close();
+  }
+
+  // A browser's Back takes the screen away, and leaves no chance to ask.
+  const onGone = useEffectEvent(() => {
+    if (!isAnswered.current && !isTooLong && note !== bookmark.note) keepNote();
+  });
+  useEffect(() => () => onGone(), []);
 
   if (isLeaving) {
     return (
       <Dialog
         title={t.discardQuestion}
-        confirm={{ label: t.discard, kind: "danger", onPress: onClose }}
+        confirm={{ label: t.discard, kind: "danger", onPress: close }}
         cancelLabel={t.keepEditing}
         onCancel={() => setIsLeaving(false)}
       />
