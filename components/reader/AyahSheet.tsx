@@ -10,13 +10,14 @@ import { bookmarkStrings } from "@/constants/strings/bookmarks";
 import { readerStrings } from "@/constants/strings/reader";
 import { sessionStrings } from "@/constants/strings/session";
 import { useBookmarking } from "@/hooks/reader/useBookmarking";
-import { useAppSelector } from "@/hooks/useStore";
+import { useAppSelector, useAppStore } from "@/hooks/useStore";
 import { useStrings } from "@/hooks/useStrings";
 import { selectBookmarkAt } from "@/store/bookmarks";
+import { selectPosition } from "@/store/positions";
 import type { PracticeMode } from "@/types/practice";
 import type { AyahPlace } from "@/types/quran";
 import { formatNamedPlace } from "@/utils/quran/places";
-import { sessionLink } from "@/utils/session/link";
+import { oneTimeSessionLink } from "@/utils/session/link";
 import { startInSurah } from "@/utils/session/sources";
 
 /** What else can be done with an ayah: practise from it, or keep a note on it. */
@@ -24,13 +25,15 @@ export function AyahSheet({ place, onClose }: { place: AyahPlace; onClose: () =>
   const t = useStrings(readerStrings);
   const { modes } = useStrings(sessionStrings);
   const { one, addNote, editNote } = useStrings(bookmarkStrings);
+  const store = useAppStore();
   const { add } = useBookmarking();
   const bookmark = useAppSelector((state) => selectBookmarkAt(state, place));
   const [isNoting, setIsNoting] = useState(false);
 
   function practise(mode: PracticeMode) {
     onClose();
-    router.push(sessionLink(mode, startInSurah({ ...place, wordIndex: 0 })));
+    const choice = startInSurah({ ...place, wordIndex: 0 });
+    router.push(oneTimeSessionLink(mode, choice, selectPosition(store.getState(), mode)));
   }
 
   function openNote() {
