@@ -6,9 +6,8 @@ import { RoundButton } from "@/components/RoundButton";
 import { bookmarkStrings } from "@/constants/strings/bookmarks";
 import { readerStrings } from "@/constants/strings/reader";
 import { useBookmarking } from "@/hooks/reader/useBookmarking";
-import { useAppSelector } from "@/hooks/useStore";
+import { useIsBookmarked } from "@/hooks/reader/useIsBookmarked";
 import { useStrings } from "@/hooks/useStrings";
-import { selectBookmarkAt } from "@/store/bookmarks";
 import type { AyahPlace, WordPlace } from "@/types/quran";
 import { formatPlace } from "@/utils/quran/places";
 
@@ -25,7 +24,7 @@ export function ReaderAyah(props: AyahHandlers & { place: AyahPlace; active: boo
   const t = useStrings(readerStrings);
   const bookmarkWords = useStrings(bookmarkStrings);
   const { toggle } = useBookmarking();
-  const isBookmarked = useAppSelector((state) => selectBookmarkAt(state, place) !== undefined);
+  const isBookmarked = useIsBookmarked(place);
   const name = formatPlace(place);
   // A browser ends a long press on a word with a click on that word.
   const clickIsDue = useRef(false);
