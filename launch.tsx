@@ -13,8 +13,8 @@ import { loadFonts } from "@/services/fonts";
 
 export function launch(services: AppServices) {
   void preventAutoHideAsync();
-  // The files then arrive while the router starts.
-  void loadFonts();
+  // The fonts then arrive, and the database opens, while the router starts. Loading reports any fault.
+  void Promise.allSettled([loadFonts(), services.storage.keyValues.keys()]);
   const onLaunched = () => void afterLaunch(services);
   registerRootComponent(() => (
     <ServicesContext value={services}>
